@@ -1,0 +1,1 @@
+//! Reads a nutrition table from a photo.

@@ -1,0 +1,87 @@
+//! Assembles the routes, their middleware and the OpenAPI document.
+
+use std::time::Duration;
+
+use axum::{
+    Router,
+    extract::{MatchedPath, Request, State},
+    http::{Method, header},
+    middleware::{self, Next},
+    response::Response,
+};
+use tower_http::{
+    cors::CorsLayer,
+    trace::{DefaultOnResponse, TraceLayer},
+};
+use tracing::{Level, Span};
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::{
+    ai,
+    config::ServeConfig,
+    error::{ApiError, ApiResult},
+    foods, health,
+    state::AppState,
+};
+
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
+const AI_REQUEST_TIMEOUT: Duration = Duration::from_secs(90);
+
+#[derive(OpenApi)]
+#[openapi(info(
+    title = "Platenote API",
+    description = "Food catalog, Full Access and AI features"
+))]
+struct ApiDocument;
+
+fn create_api_router() -> OpenApiRouter<AppState> {
+    let timeout_layer = |duration| middleware::from_fn_with_state(duration, enforce_timeout);
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(health::create_router())
+        .merge(foods::create_router())
+        .layer(timeout_layer(REQUEST_TIMEOUT))
+        .merge(ai::create_router().layer(timeout_layer(AI_REQUEST_TIMEOUT)))
+}
+
+pub fn create_openapi_document() -> utoipa::openapi::OpenApi {
+    create_api_router().into_openapi()
+}
+
+pub fn create_router(config: &ServeConfig, state: AppState) -> Router {
+    let mut router = Router::from(create_api_router())
+        .fallback(async || ApiError::NotFound("route"))
+        .layer(
+            TraceLayer::new_for_http()
+                .make_span_with(create_request_span)
+                .on_response(DefaultOnResponse::new().level(Level::INFO)),
+        );
+    if !config.cors_origins.is_empty() {
+        router = router.layer(
+            CorsLayer::new()
+                .allow_origin(config.cors_origins.clone())
+                .allow_methods([Method::GET, Method::POST])
+                .allow_headers([header::AUTHORIZATION, header::CONTENT_TYPE]),
+        );
+    }
+    router.with_state(state)
+}
+
+/// Records the route template, because the URL contains search text and barcodes.
+fn create_request_span(request: &Request) -> Span {
+    let route = request
+        .extensions()
+        .get::<MatchedPath>()
+        .map_or("unmatched", MatchedPath::as_str);
+    tracing::info_span!("request", method = %request.method(), route)
+}
+
+async fn enforce_timeout(
+    State(timeout): State<Duration>,
+    request: Request,
+    next: Next,
+) -> ApiResult<Response> {
+    tokio::time::timeout(timeout, next.run(request))
+        .await
+        .map_err(|_| ApiError::Timeout)
+}
