@@ -1,0 +1,34 @@
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import path from 'node:path';
+
+import type { DevPorts } from '../ports';
+import { hasFoods } from './postgres';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const SAMPLE_CATALOG = path.join(ROOT_DIRECTORY, 'dev/sample-data/sample-catalog.csv');
+const CARGO_RUN = ['run', '--manifest-path', 'server/Cargo.toml', '--'];
+
+interface BackendOptions {
+  databaseUrl: URL;
+  host: string;
+  ports: DevPorts;
+}
+
+/** Starts the production server on an existing database, with the sample catalog if it is empty. */
+export async function startBackend({
+  databaseUrl,
+  host,
+  ports,
+}: BackendOptions): Promise<ChildProcess> {
+  const env = {
+    ...process.env,
+    DATABASE_URL: databaseUrl.href,
+    LISTEN_ADDRESS: `${host}:${ports.server}`,
+    CORS_ORIGINS: `http://localhost:${ports.bundler},http://127.0.0.1:${ports.bundler}`,
+  };
+  const options = { cwd: ROOT_DIRECTORY, env, stdio: 'inherit' } as const;
+  if (!(await hasFoods(databaseUrl))) {
+    execFileSync('cargo', [...CARGO_RUN, 'import-foods', 'csv', SAMPLE_CATALOG], options);
+  }
+  return spawn('cargo', [...CARGO_RUN, 'serve'], options);
+}
