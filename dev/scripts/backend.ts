@@ -1,4 +1,5 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 
 import type { DevPorts } from '../ports';
@@ -21,6 +22,7 @@ export async function startBackend({
   ports,
 }: BackendOptions): Promise<ChildProcess> {
   const env = {
+    TOKEN_SECRET: randomBytes(32).toString('hex'),
     ...process.env,
     DATABASE_URL: databaseUrl.href,
     LISTEN_ADDRESS: `${host}:${ports.server}`,

@@ -4,7 +4,7 @@ use std::net::SocketAddr;
 
 use axum::http::HeaderValue;
 
-use crate::ai::AiConfig;
+use crate::{ai::AiConfig, installs::TokenConfig};
 
 #[derive(Clone, clap::Args)]
 pub struct DatabaseConfig {
@@ -29,6 +29,9 @@ pub struct ServeConfig {
     /// Comma-separated origins that may call the API from a browser; CORS is off when empty
     #[arg(long, env, value_delimiter = ',')]
     pub cors_origins: Vec<HeaderValue>,
+
+    #[command(flatten)]
+    pub token: TokenConfig,
 
     #[command(flatten)]
     pub ai: AiConfig,

@@ -22,6 +22,8 @@ pub enum ApiError {
     FullAccessRequired,
     #[error("{0} not found")]
     NotFound(&'static str),
+    #[error("this route does not support the request method")]
+    MethodNotAllowed,
     #[error("{0}")]
     PayloadTooLarge(String),
     #[error("the photo or text contains no recognizable food")]
@@ -50,6 +52,7 @@ pub enum ErrorCode {
     Unauthorized,
     FullAccessRequired,
     NotFound,
+    MethodNotAllowed,
     PayloadTooLarge,
     NoFoodFound,
     LabelUnreadable,
@@ -80,6 +83,7 @@ impl ApiError {
             Self::Unauthorized => (Status::UNAUTHORIZED, Code::Unauthorized),
             Self::FullAccessRequired => (Status::FORBIDDEN, Code::FullAccessRequired),
             Self::NotFound(_) => (Status::NOT_FOUND, Code::NotFound),
+            Self::MethodNotAllowed => (Status::METHOD_NOT_ALLOWED, Code::MethodNotAllowed),
             Self::PayloadTooLarge(_) => (Status::PAYLOAD_TOO_LARGE, Code::PayloadTooLarge),
             Self::NoFoodFound => (Status::UNPROCESSABLE_ENTITY, Code::NoFoodFound),
             Self::LabelUnreadable => (Status::UNPROCESSABLE_ENTITY, Code::LabelUnreadable),

@@ -3,11 +3,14 @@
 pub mod ai;
 pub mod config;
 pub mod database;
+pub mod entitlements;
 pub mod error;
 pub mod extract;
 pub mod foods;
 mod health;
+pub mod installs;
 pub mod labels;
+pub mod quota;
 pub mod router;
 pub mod serve;
 pub mod state;

@@ -14,14 +14,18 @@ use tower_http::{
     trace::{DefaultOnResponse, TraceLayer},
 };
 use tracing::{Level, Span};
-use utoipa::OpenApi;
+use utoipa::{
+    Modify, OpenApi,
+    openapi::security::{Http, HttpAuthScheme, SecurityScheme},
+};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
     ai,
     config::ServeConfig,
+    entitlements,
     error::{ApiError, ApiResult},
-    foods, health,
+    foods, health, installs,
     state::AppState,
 };
 
@@ -29,17 +33,29 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 const AI_REQUEST_TIMEOUT: Duration = Duration::from_secs(90);
 
 #[derive(OpenApi)]
-#[openapi(info(
+#[openapi(modifiers(&BearerScheme), info(
     title = "Platenote API",
     description = "Food catalog, Full Access and AI features"
 ))]
 struct ApiDocument;
+
+struct BearerScheme;
+
+impl Modify for BearerScheme {
+    fn modify(&self, document: &mut utoipa::openapi::OpenApi) {
+        let scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
+        let components = document.components.get_or_insert_default();
+        components.add_security_scheme("bearer", scheme);
+    }
+}
 
 fn create_api_router() -> OpenApiRouter<AppState> {
     let timeout_layer = |duration| middleware::from_fn_with_state(duration, enforce_timeout);
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(health::create_router())
         .merge(foods::create_router())
+        .merge(installs::create_router())
+        .merge(entitlements::create_router())
         .layer(timeout_layer(REQUEST_TIMEOUT))
         .merge(ai::create_router().layer(timeout_layer(AI_REQUEST_TIMEOUT)))
 }
@@ -51,6 +67,7 @@ pub fn create_openapi_document() -> utoipa::openapi::OpenApi {
 pub fn create_router(config: &ServeConfig, state: AppState) -> Router {
     let mut router = Router::from(create_api_router())
         .fallback(async || ApiError::NotFound("route"))
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(
             TraceLayer::new_for_http()
                 .make_span_with(create_request_span)

@@ -9,23 +9,34 @@ use axum::{
     Router,
     body::Body,
     extract::ConnectInfo,
-    http::{HeaderMap, Request, StatusCode},
+    http::{HeaderMap, Request, StatusCode, header},
 };
-use clap::Parser;
+use chrono::{TimeDelta, Utc};
+use clap::{CommandFactory, FromArgMatches};
 use http_body_util::BodyExt;
 use platenote_server::{
     config::ServeConfig,
+    entitlements::subscription::{SubscriptionId, SubscriptionReport},
     foods::import::{ImportArguments, ImportFormat, import_foods},
+    installs::register_install,
     router::create_router,
     state::AppState,
 };
 use serde_json::Value;
 use sqlx::PgPool;
 use tower::ServiceExt;
+use uuid::Uuid;
+
+const DEFAULT_FLAGS: &[&str] = &[
+    "serve",
+    "--database-url=postgres:///unused",
+    "--token-secret=test-secret-of-at-least-32-bytes",
+];
 
 #[derive(Clone)]
 pub struct TestServer {
     pub router: Router,
+    pub state: AppState,
 }
 
 pub struct TestResponse {
@@ -37,11 +48,11 @@ pub struct TestResponse {
 impl TestServer {
     /// `flags` are command-line flags of the `serve` subcommand.
     pub fn new(pool: &PgPool, flags: &[&str]) -> Self {
-        let required_flags = ["serve", "--database-url=postgres:///unused"];
-        let config = ServeConfig::parse_from(required_flags.iter().chain(flags));
+        let config = parse_config(flags);
         let state = AppState::new(&config, pool.clone()).unwrap();
         Self {
-            router: create_router(&config, state),
+            router: create_router(&config, state.clone()),
+            state,
         }
     }
 
@@ -67,6 +78,75 @@ impl TestServer {
         self.send_request(Request::get(uri).body(Body::empty()).unwrap())
             .await
     }
+
+    /// Sends `body` as JSON, with `token` as the bearer token if given.
+    pub async fn send_json(&self, uri: &str, token: Option<&str>, body: &Value) -> TestResponse {
+        let mut request = Request::post(uri).header(header::CONTENT_TYPE, "application/json");
+        if let Some(token) = token {
+            request = request.header(header::AUTHORIZATION, format!("Bearer {token}"));
+        }
+        self.send_request(request.body(Body::from(body.to_string())).unwrap())
+            .await
+    }
+
+    pub async fn get_entitlement(&self, token: &str) -> TestResponse {
+        let request =
+            Request::get("/entitlement").header(header::AUTHORIZATION, format!("Bearer {token}"));
+        self.send_request(request.body(Body::empty()).unwrap())
+            .await
+    }
+
+    /// Returns the bearer token of a new install with a new, active subscription.
+    pub async fn create_subscriber_token(&self) -> String {
+        let now = Utc::now();
+        self.create_install_token(Some(&SubscriptionReport {
+            id: SubscriptionId::new("test", &Uuid::new_v4().to_string()),
+            expires_at: now + TimeDelta::days(90),
+            will_renew: Some(true),
+            period_started_at: now,
+            reported_at: now,
+            replaced_id: None,
+        }))
+        .await
+    }
+
+    /// Returns the bearer token of a new install without a subscription.
+    pub async fn create_free_token(&self) -> String {
+        self.create_install_token(None).await
+    }
+
+    async fn create_install_token(&self, report: Option<&SubscriptionReport>) -> String {
+        let install_id = Uuid::new_v4();
+        register_install(&self.state.pool, install_id, report)
+            .await
+            .unwrap();
+        let token_keys = &self.state.token_keys;
+        token_keys.issue_token(install_id, Utc::now()).unwrap()
+    }
+}
+
+/// Parses flags of the `serve` subcommand, which override `DEFAULT_FLAGS`.
+pub fn parse_config(flags: &[&str]) -> ServeConfig {
+    let matches = ServeConfig::command()
+        .args_override_self(true)
+        .try_get_matches_from(DEFAULT_FLAGS.iter().chain(flags))
+        .unwrap();
+    ServeConfig::from_arg_matches(&matches).unwrap()
+}
+
+/// Records `use_count` uses of `feature` ("scan" or "ask") for every subscription, `age` ago.
+pub async fn insert_quota_uses(pool: &PgPool, feature: &str, use_count: i32, age: TimeDelta) {
+    sqlx::query(
+        "INSERT INTO quota_uses (subscription_id, feature, used_at, expires_at)
+         SELECT id, $1::quota_feature, now() - $3, now() - $3 + interval '168 hours'
+         FROM subscriptions, generate_series(1, $2)",
+    )
+    .bind(feature)
+    .bind(use_count)
+    .bind(age)
+    .execute(pool)
+    .await
+    .unwrap();
 }
 
 /// Imports `rows` in the operator CSV format, given without the header line.
