@@ -1,0 +1,69 @@
+use crate::foods::food::BaseUnit;
+
+/// Labels round energy to 10 kcal and each macronutrient to 1 g.
+const ROUNDING_TOLERANCE_KCAL: f64 = 10.0;
+/// Manufacturers may use food-specific factors instead of 4, 4 and 9 kcal per gram.
+const FACTOR_TOLERANCE_RATIO: f64 = 0.05;
+
+/// The amount of food that a table's values describe.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum Basis {
+    PerServing,
+    Per100(BaseUnit),
+}
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct ServingSize {
+    pub amount: f64,
+    pub unit: BaseUnit,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct Nutrients {
+    pub kcal: f64,
+    pub protein_g: f64,
+    pub carbs_g: f64,
+    pub fat_g: f64,
+    pub fiber_g: Option<f64>,
+    pub sugar_g: Option<f64>,
+}
+
+#[derive(Clone, Debug, PartialEq)]
+pub struct LabelReading {
+    pub basis: Basis,
+    pub serving_size: Option<ServingSize>,
+    /// The serving's household measure, such as `2/3 cup`.
+    pub serving_label: Option<String>,
+    pub nutrients: Nutrients,
+}
+
+impl Nutrients {
+    /// Returns whether `kcal` is within tolerance of the energy that the macronutrients supply.
+    ///
+    /// North American carbohydrate includes fibre, which may count as 0 kcal. European
+    /// carbohydrate excludes it, and fibre adds 2 kcal per gram. Both conventions pass.
+    pub fn is_energy_consistent(&self) -> bool {
+        let fiber_g = self.fiber_g.unwrap_or(0.0);
+        let macro_kcal = 4.0 * (self.protein_g + self.carbs_g) + 9.0 * self.fat_g;
+        let tolerance = ROUNDING_TOLERANCE_KCAL + FACTOR_TOLERANCE_RATIO * self.kcal;
+        let minimum = macro_kcal - 4.0 * fiber_g.min(self.carbs_g) - tolerance;
+        let maximum = macro_kcal + 2.0 * fiber_g + tolerance;
+        (minimum..=maximum).contains(&self.kcal)
+    }
+}
+
+impl LabelReading {
+    /// Returns whether the values agree with each other and fit in the amount of food.
+    pub(super) fn is_plausible(&self) -> bool {
+        let nutrients = &self.nutrients;
+        let food_amount = match self.basis {
+            Basis::Per100(_) => Some(100.0),
+            Basis::PerServing => self.serving_size.map(|size| size.amount),
+        };
+        let macro_g = nutrients.protein_g + nutrients.carbs_g + nutrients.fat_g;
+        // The factor allows for syrups, which weigh up to 1.45 g per millilitre.
+        nutrients.is_energy_consistent()
+            && food_amount.is_none_or(|amount| macro_g <= amount * 1.45 + 1.0)
+            && nutrients.sugar_g.unwrap_or(0.0) <= nutrients.carbs_g + 1.0
+    }
+}
