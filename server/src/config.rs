@@ -4,7 +4,10 @@ use std::net::SocketAddr;
 
 use axum::http::HeaderValue;
 
-use crate::{ai::AiConfig, installs::TokenConfig};
+use crate::{
+    ai::AiConfig, entitlements::stores::StoresConfig, installs::TokenConfig,
+    throttle::ThrottleConfig,
+};
 
 #[derive(Clone, clap::Args)]
 pub struct DatabaseConfig {
@@ -32,6 +35,12 @@ pub struct ServeConfig {
 
     #[command(flatten)]
     pub token: TokenConfig,
+
+    #[command(flatten)]
+    pub stores: StoresConfig,
+
+    #[command(flatten)]
+    pub throttle: ThrottleConfig,
 
     #[command(flatten)]
     pub ai: AiConfig,

@@ -1,6 +1,7 @@
 //! The Platenote API: food catalog, Full Access entitlement and AI features.
 
 pub mod ai;
+pub mod cleanup;
 pub mod config;
 pub mod database;
 pub mod entitlements;
@@ -14,3 +15,4 @@ pub mod quota;
 pub mod router;
 pub mod serve;
 pub mod state;
+mod throttle;

@@ -7,9 +7,10 @@ use axum::{
     extract::{MatchedPath, Request, State},
     http::{Method, header},
     middleware::{self, Next},
-    response::Response,
+    response::{IntoResponse, Response},
 };
 use tower_http::{
+    catch_panic::CatchPanicLayer,
     cors::CorsLayer,
     trace::{DefaultOnResponse, TraceLayer},
 };
@@ -27,6 +28,7 @@ use crate::{
     error::{ApiError, ApiResult},
     foods, health, installs,
     state::AppState,
+    throttle::{RouteGroup, apply_throttle},
 };
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
@@ -49,25 +51,34 @@ impl Modify for BearerScheme {
     }
 }
 
-fn create_api_router() -> OpenApiRouter<AppState> {
+type ApiRouter = OpenApiRouter<AppState>;
+
+fn create_api_router(throttle: impl Fn(RouteGroup, ApiRouter) -> ApiRouter) -> ApiRouter {
     let timeout_layer = |duration| middleware::from_fn_with_state(duration, enforce_timeout);
-    OpenApiRouter::with_openapi(ApiDocument::openapi())
-        .merge(health::create_router())
-        .merge(foods::create_router())
-        .merge(installs::create_router())
+    let food_routes = foods::create_router().layer(timeout_layer(REQUEST_TIMEOUT));
+    let access_routes = installs::create_router()
         .merge(entitlements::create_router())
         .layer(timeout_layer(REQUEST_TIMEOUT))
-        .merge(ai::create_router().layer(timeout_layer(AI_REQUEST_TIMEOUT)))
+        .merge(ai::create_router().layer(timeout_layer(AI_REQUEST_TIMEOUT)));
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(health::create_router().layer(timeout_layer(REQUEST_TIMEOUT)))
+        .merge(throttle(RouteGroup::Food, food_routes))
+        .merge(throttle(RouteGroup::Access, access_routes))
 }
 
 pub fn create_openapi_document() -> utoipa::openapi::OpenApi {
-    create_api_router().into_openapi()
+    create_api_router(|_, routes| routes).into_openapi()
 }
 
 pub fn create_router(config: &ServeConfig, state: AppState) -> Router {
-    let mut router = Router::from(create_api_router())
+    let api_router =
+        create_api_router(|group, routes| apply_throttle(&config.throttle, group, routes));
+    let mut router = Router::from(api_router)
         .fallback(async || ApiError::NotFound("route"))
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .layer(CatchPanicLayer::custom(|_| {
+            ApiError::Internal(anyhow::anyhow!("a handler panicked")).into_response()
+        }))
         .layer(
             TraceLayer::new_for_http()
                 .make_span_with(create_request_span)

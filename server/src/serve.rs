@@ -8,13 +8,14 @@ use tokio::{
     signal::unix::{SignalKind, signal},
 };
 
-use crate::{config::ServeConfig, database, router, state::AppState};
+use crate::{cleanup, config::ServeConfig, database, router, state::AppState};
 
 /// Serves until SIGINT or SIGTERM, then completes the requests in flight.
 pub async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     let pool = database::open_database(&config.database).await?;
     let state = AppState::new(&config, pool.clone())?;
     let router = router::create_router(&config, state);
+    let mut scheduler = cleanup::start_cleanup_job(pool.clone()).await?;
 
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
@@ -34,6 +35,7 @@ pub async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
         }
     })
     .await?;
+    scheduler.shutdown().await?;
     pool.close().await;
     Ok(())
 }

@@ -21,7 +21,7 @@ impl AppState {
         Ok(Self {
             pool,
             token_keys: Arc::new(TokenKeys::new(&config.token)?),
-            stores: Arc::new(Stores {}),
+            stores: Arc::new(Stores::new(&config.stores)?),
             ai: Arc::new(AiServices::new(&config.ai)?),
         })
     }

@@ -1,6 +1,6 @@
 mod support;
 
-use std::{future::pending, time::Duration};
+use std::future::pending;
 
 use chrono::{DateTime, TimeDelta, Utc};
 use platenote_server::{
@@ -9,7 +9,7 @@ use platenote_server::{
     quota::{Feature, QuotaUsage, get_usage, run_with_quota},
 };
 use sqlx::PgPool;
-use support::{TestServer, insert_quota_uses};
+use support::{TestServer, insert_quota_uses, wait_until};
 use tokio::{sync::oneshot, task::JoinHandle};
 
 async fn create_subscriber(pool: &PgPool) -> FullAccess {
@@ -168,9 +168,7 @@ async fn releases_the_use_of_a_cancelled_operation(pool: PgPool) {
 
     task.abort();
 
-    let released = async { while count_scans(&pool, &access).await > 0 {} };
-    let result = tokio::time::timeout(Duration::from_secs(30), released).await;
-    assert!(result.is_ok(), "the reservation was not released");
+    wait_until(async || count_scans(&pool, &access).await == 0).await;
 }
 
 #[sqlx::test]

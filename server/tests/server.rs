@@ -1,6 +1,8 @@
 mod support;
 
+use axum::{body::Body, http::Request};
 use platenote_server::router::create_openapi_document;
+use serde_json::json;
 use sqlx::PgPool;
 use support::TestServer;
 
@@ -24,6 +26,28 @@ async fn unknown_route_returns_the_error_format(pool: PgPool) {
     let response = TestServer::new(&pool, &[]).send_get("/unknown").await;
 
     assert_eq!(response.body["code"], "not_found");
+}
+
+#[sqlx::test]
+async fn unsupported_method_returns_the_error_format(pool: PgPool) {
+    let server = TestServer::new(&pool, &[]);
+    for uri in ["/health", "/foods/search", "/entitlement"] {
+        let response = server.send_json(uri, None, &json!({})).await;
+
+        assert_eq!(response.status, 405, "{uri}");
+        assert_eq!(response.body["code"], "method_not_allowed", "{uri}");
+    }
+}
+
+#[sqlx::test]
+async fn body_that_is_not_json_returns_the_error_format(pool: PgPool) {
+    let request = Request::post("/installs/token").body(Body::from("text"));
+
+    let response = TestServer::new(&pool, &[])
+        .send_request(request.unwrap())
+        .await;
+
+    assert_eq!(response.body["code"], "invalid_request");
 }
 
 #[test]

@@ -3,7 +3,9 @@
 // Each test binary uses a subset of these functions.
 #![allow(dead_code)]
 
-use std::{io::Write, net::SocketAddr};
+pub mod process;
+
+use std::{io::Write, net::SocketAddr, time::Duration};
 
 use axum::{
     Router,
@@ -22,15 +24,17 @@ use platenote_server::{
     router::create_router,
     state::AppState,
 };
-use serde_json::Value;
+use serde_json::{Value, json};
 use sqlx::PgPool;
+use tempfile::NamedTempFile;
 use tower::ServiceExt;
 use uuid::Uuid;
 
 const DEFAULT_FLAGS: &[&str] = &[
     "serve",
-    "--database-url=postgres:///unused",
     "--token-secret=test-secret-of-at-least-32-bytes",
+    "--food-requests-per-minute=1000000",
+    "--access-requests-per-minute=1000000",
 ];
 
 #[derive(Clone)]
@@ -45,6 +49,12 @@ pub struct TestResponse {
     pub body: Value,
 }
 
+impl TestResponse {
+    pub fn get_token(&self) -> &str {
+        self.body["token"].as_str().unwrap()
+    }
+}
+
 impl TestServer {
     /// `flags` are command-line flags of the `serve` subcommand.
     pub fn new(pool: &PgPool, flags: &[&str]) -> Self {
@@ -56,9 +66,12 @@ impl TestServer {
         }
     }
 
+    /// The peer is a loopback address unless `request` has a `ConnectInfo` extension.
     pub async fn send_request(&self, mut request: Request<Body>) -> TestResponse {
         let peer_address = SocketAddr::from(([127, 0, 0, 1], 50000));
-        request.extensions_mut().insert(ConnectInfo(peer_address));
+        request
+            .extensions_mut()
+            .get_or_insert(ConnectInfo(peer_address));
         let (parts, body) = self
             .router
             .clone()
@@ -96,6 +109,19 @@ impl TestServer {
             .await
     }
 
+    /// Requests a token for `receipt` as a new install.
+    pub async fn send_receipt(&self, receipt: &Value) -> TestResponse {
+        let body = json!({"installId": Uuid::new_v4(), "receipt": receipt});
+        self.send_json("/installs/token", None, &body).await
+    }
+
+    /// Returns the entitlement that a new install obtains with `receipt`.
+    pub async fn redeem_receipt(&self, receipt: &Value) -> Value {
+        let response = self.send_receipt(receipt).await;
+        assert_eq!(response.status, 200, "{}", response.body);
+        self.get_entitlement(response.get_token()).await.body
+    }
+
     /// Returns the bearer token of a new install with a new, active subscription.
     pub async fn create_subscriber_token(&self) -> String {
         let now = Utc::now();
@@ -126,12 +152,37 @@ impl TestServer {
 }
 
 /// Parses flags of the `serve` subcommand, which override `DEFAULT_FLAGS`.
-pub fn parse_config(flags: &[&str]) -> ServeConfig {
+fn parse_config(flags: &[&str]) -> ServeConfig {
     let matches = ServeConfig::command()
         .args_override_self(true)
-        .try_get_matches_from(DEFAULT_FLAGS.iter().chain(flags))
+        .try_get_matches_from(
+            [DEFAULT_FLAGS, &["--database-url=postgres:///unused"], flags].concat(),
+        )
         .unwrap();
     ServeConfig::from_arg_matches(&matches).unwrap()
+}
+
+/// Polls `condition` until it is true, and panics after 30 seconds.
+pub async fn wait_until(condition: impl AsyncFn() -> bool) {
+    let poll_loop = async {
+        while !condition().await {
+            tokio::time::sleep(Duration::from_millis(10)).await;
+        }
+    };
+    let result = tokio::time::timeout(Duration::from_secs(30), poll_loop).await;
+    result.expect("the condition was still false at the timeout");
+}
+
+pub fn write_temporary_file(contents: impl AsRef<[u8]>) -> NamedTempFile {
+    let mut file = NamedTempFile::new().unwrap();
+    file.write_all(contents.as_ref()).unwrap();
+    file
+}
+
+/// Returns the error with which the server refuses to start with `flags`.
+pub fn get_start_error(pool: &PgPool, flags: &[&str]) -> String {
+    let result = AppState::new(&parse_config(flags), pool.clone());
+    result.err().expect("expected a start error").to_string()
 }
 
 /// Records `use_count` uses of `feature` ("scan" or "ask") for every subscription, `age` ago.
@@ -152,8 +203,7 @@ pub async fn insert_quota_uses(pool: &PgPool, feature: &str, use_count: i32, age
 /// Imports `rows` in the operator CSV format, given without the header line.
 pub async fn import_csv_rows(pool: &PgPool, rows: &str) {
     let header = "id,name,brand,barcode,unit,kcal,protein_g,carbs_g,fat_g,fiber_g,sugar_g,portions";
-    let mut file = tempfile::NamedTempFile::new().unwrap();
-    writeln!(file, "{header}\n{rows}").unwrap();
+    let file = write_temporary_file(format!("{header}\n{rows}\n"));
     let arguments = ImportArguments {
         format: ImportFormat::Csv,
         file: file.path().into(),
