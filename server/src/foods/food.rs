@@ -10,6 +10,19 @@ pub enum BaseUnit {
     Ml,
 }
 
+/// The data set that a food was imported from.
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "food_source", rename_all = "snake_case")]
+pub(super) enum FoodSource {
+    OpenFoodFacts,
+    UsdaBranded,
+    UsdaSrLegacy,
+    UsdaFoundation,
+    UsdaSurvey,
+    Operator,
+}
+
 /// A household measure, such as `1 cup` or `1 slice`.
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 pub struct Portion {
@@ -52,7 +65,6 @@ pub(super) struct FoodRow {
     pub brand: Option<String>,
     pub barcode: Option<String>,
     pub unit: BaseUnit,
-    pub grams_per_unit: Option<f64>,
     pub kcal: f64,
     pub protein_g: f64,
     pub carbs_g: f64,
@@ -78,7 +90,7 @@ impl From<FoodRow> for Food {
             brand: row.brand,
             barcode: row.barcode,
             unit: row.unit,
-            grams_per_unit: row.grams_per_unit,
+            grams_per_unit: (row.unit == BaseUnit::G).then_some(1.0),
             kcal: row.kcal,
             protein_g: row.protein_g,
             carbs_g: row.carbs_g,

@@ -5,5 +5,6 @@ pub mod food;
 pub mod import;
 mod routes;
 pub mod search;
+pub mod terms;
 
 pub use routes::create_router;

@@ -1,18 +1,32 @@
-//! The `import-foods` subcommand.
+//! The `import-foods` subcommand: a reader thread parses the file while PostgreSQL loads its rows.
+
+mod food_data_central;
+mod load;
+mod names;
+mod nutrients;
+mod open_food_facts;
+mod operator_csv;
+mod popularity;
+mod portions;
+mod progress;
+mod report;
+mod sink;
 
 use std::path::PathBuf;
 
 use anyhow::Context;
-use serde::Deserialize;
-use sqlx::{PgPool, types::Json};
+use sqlx::PgPool;
 
-use super::{
-    barcode::normalize_barcode,
-    food::{BaseUnit, Portion},
-};
+pub use report::{ImportReport, SkipReason};
 
 #[derive(Clone, Copy, clap::ValueEnum)]
 pub enum ImportFormat {
+    /// A USDA FoodData Central CSV download, as a zip file or an extracted directory
+    FoodDataCentral,
+    /// The Open Food Facts JSONL export, as a .jsonl.gz or .jsonl file
+    OpenFoodFacts,
+    /// Report counts for the FoodData Central Survey foods, which must be imported first
+    Popularity,
     /// The operator's own foods
     Csv,
 }
@@ -23,69 +37,21 @@ pub struct ImportArguments {
     pub file: PathBuf,
 }
 
-#[derive(Deserialize)]
-struct CsvFood {
-    id: String,
-    name: String,
-    brand: Option<String>,
-    barcode: Option<String>,
-    unit: BaseUnit,
-    kcal: f64,
-    protein_g: f64,
-    carbs_g: f64,
-    fat_g: f64,
-    fiber_g: Option<f64>,
-    sugar_g: Option<f64>,
-    /// `label=amount` pairs separated by `|`.
-    portions: String,
-}
-
-fn parse_portion(text: &str) -> anyhow::Result<Portion> {
-    let (label, amount) = text
-        .split_once('=')
-        .with_context(|| format!("portion {text:?} is not label=amount"))?;
-    Ok(Portion {
-        label: label.into(),
-        amount: amount.parse()?,
-    })
-}
-
-/// Imports the file in one transaction and returns a summary.
-pub async fn import_foods(pool: &PgPool, arguments: &ImportArguments) -> anyhow::Result<String> {
-    let mut transaction = pool.begin().await?;
-    let mut row_count = 0;
-    for record in csv::Reader::from_path(&arguments.file)?.deserialize() {
-        let food: CsvFood = record?;
-        let portions: Vec<Portion> = food
-            .portions
-            .split_terminator('|')
-            .map(parse_portion)
-            .collect::<Result<_, _>>()?;
-        sqlx::query!("DELETE FROM foods WHERE id = $1", food.id)
-            .execute(&mut *transaction)
-            .await?;
-        sqlx::query!(
-            "INSERT INTO foods (id, source, name, brand, barcode, unit, grams_per_unit, kcal,
-                                protein_g, carbs_g, fat_g, fiber_g, sugar_g, portions)
-             VALUES ($1, 'operator', $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)",
-            food.id,
-            food.name,
-            food.brand,
-            food.barcode.as_deref().and_then(normalize_barcode),
-            food.unit as _,
-            (food.unit == BaseUnit::G).then_some(1.0),
-            food.kcal,
-            food.protein_g,
-            food.carbs_g,
-            food.fat_g,
-            food.fiber_g,
-            food.sugar_g,
-            Json(portions) as _,
-        )
-        .execute(&mut *transaction)
-        .await?;
-        row_count += 1;
+/// Imports the file in one transaction, so a failure or an interrupt leaves the catalog unchanged.
+pub async fn import_foods(
+    pool: &PgPool,
+    arguments: &ImportArguments,
+) -> anyhow::Result<ImportReport> {
+    let path = &arguments.file;
+    match arguments.format {
+        ImportFormat::FoodDataCentral => {
+            load::load_foods(pool, path, food_data_central::read_foods).await
+        }
+        ImportFormat::OpenFoodFacts => {
+            load::load_foods(pool, path, open_food_facts::read_foods).await
+        }
+        ImportFormat::Popularity => popularity::load_report_counts(pool, path).await,
+        ImportFormat::Csv => load::load_foods(pool, path, operator_csv::read_foods).await,
     }
-    transaction.commit().await?;
-    Ok(format!("Imported {row_count} foods"))
+    .with_context(|| format!("failed to import {}", path.display()))
 }

@@ -1,0 +1,99 @@
+//! Fetches a bounded set of matching foods, so that no query's cost grows with its match count.
+
+use itertools::Itertools;
+use sqlx::PgConnection;
+
+use super::query::{Clause, SearchQuery};
+use crate::foods::food::FoodSource;
+
+const MAX_GENERIC_COUNT: i64 = 200;
+const MAX_CANDIDATE_COUNT: i64 = 300;
+
+pub struct Candidate {
+    pub id: String,
+    pub source: FoodSource,
+    pub name: String,
+    pub brand: Option<String>,
+    pub aliases: Option<String>,
+    pub kcal: f64,
+    pub report_count: i32,
+    pub is_generic: bool,
+}
+
+pub async fn fetch_candidates(
+    connection: &mut PgConnection,
+    query: &SearchQuery,
+) -> sqlx::Result<Vec<Candidate>> {
+    let all_clauses = query.clauses.iter().collect_vec();
+    let mut required_clauses = all_clauses.clone();
+    required_clauses.retain(|clause| !clause.is_optional);
+
+    let generic_tsquery = format_conjunction(&required_clauses);
+    let product_tsquery = format_conjunction(&all_clauses);
+    let candidates = fetch_matches(connection, &generic_tsquery, &product_tsquery).await?;
+    if !candidates.is_empty() {
+        return Ok(candidates);
+    }
+
+    let relaxed_tsquery = match required_clauses.len() {
+        1 => generic_tsquery,
+        clause_count => (required_clauses.into_iter())
+            .combinations(clause_count - 1)
+            .filter_map(|clauses| format_conjunction(&clauses))
+            .reduce(|first, second| format!("{first} | {second}")),
+    };
+    fetch_matches(connection, &relaxed_tsquery, &relaxed_tsquery).await
+}
+
+/// Returns `None` if a clause matches no term. Terms are ASCII letters and digits, which need no
+/// quoting in a `tsquery`.
+fn format_conjunction(clauses: &[&Clause]) -> Option<String> {
+    let format_clause = |clause: &&Clause| {
+        let mut alternatives = clause
+            .alternatives
+            .iter()
+            .map(|item| item.terms.join(" & "));
+        format!("({})", alternatives.join(" | "))
+    };
+    clauses
+        .iter()
+        .all(|clause| !clause.alternatives.is_empty())
+        .then(|| clauses.iter().map(format_clause).join(" & "))
+}
+
+/// Returns the most reported and shortest generic foods, then products from short names to long.
+///
+/// Each `tsquery` is in a subquery to hide its selectivity from the planner, which would otherwise
+/// scan the whole table for frequent terms that rarely occur together.
+async fn fetch_matches(
+    connection: &mut PgConnection,
+    generic_tsquery: &Option<String>,
+    product_tsquery: &Option<String>,
+) -> sqlx::Result<Vec<Candidate>> {
+    sqlx::query_as!(
+        Candidate,
+        r#"SELECT id AS "id!", source AS "source!: _", name AS "name!", brand, aliases,
+                  kcal AS "kcal!", report_count AS "report_count!", search_tier = 0 AS "is_generic!"
+           FROM (
+               (SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+                WHERE search_tier = 0 AND search_terms @@ (SELECT $1::text::tsquery)
+                ORDER BY octet_length(name) - 8 * ln(1 + report_count::float8) LIMIT $3)
+               UNION ALL
+               SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+               WHERE search_tier = 1 AND search_terms @@ (SELECT $2::text::tsquery)
+               UNION ALL
+               SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+               WHERE search_tier = 2 AND search_terms @@ (SELECT $2::text::tsquery)
+               UNION ALL
+               SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+               WHERE search_tier = 3 AND search_terms @@ (SELECT $2::text::tsquery)
+           ) AS matches
+           LIMIT $4"#,
+        generic_tsquery.as_deref(),
+        product_tsquery.as_deref(),
+        MAX_GENERIC_COUNT,
+        MAX_CANDIDATE_COUNT,
+    )
+    .fetch_all(connection)
+    .await
+}

@@ -1,0 +1,212 @@
+//! Interprets the typed words: plurals, prefixes, typos, compounds and synonyms.
+
+use itertools::Itertools;
+
+use super::{
+    synonyms::find_synonyms,
+    vocabulary::{TermStatistics, Vocabulary, join_compound, split_compound},
+};
+use crate::foods::terms::{is_stop_word, split_words, stem_word};
+
+const MAX_WORD_COUNT: usize = 10;
+
+// A reading of a word costs one of these, less a bonus for how frequent its term is.
+const COMPLETION_PENALTY: f64 = 2.0;
+const FIRST_EDIT_PENALTY: f64 = 4.0;
+const FURTHER_EDIT_PENALTY: f64 = 1.5;
+const PRODUCT_ONLY_PENALTY: f64 = 1.5;
+const FREQUENCY_BONUS_FACTOR: f64 = 0.4;
+/// Readings that cost this much more than the best one are dropped.
+const MAX_PENALTY_GAP: f64 = 1.5;
+/// The last word may be unfinished, so its unlikely completions are kept too.
+const MAX_LAST_COMPLETION_GAP: f64 = 4.0;
+const MIN_TWO_EDIT_LENGTH: usize = 6;
+const COMPOUND_PENALTY: f64 = 0.3;
+
+/// Stemmed words for an amount or a quality, which the name of a generic food usually omits.
+const OPTIONAL_TERMS: &[&str] = &[
+    "bottle", "bowl", "can", "chopped", "cooked", "cup", "diced", "fillet", "fresh", "glass",
+    "half", "handful", "homemade", "large", "medium", "mug", "organic", "piece", "plain", "plate",
+    "portion", "raw", "regular", "ripe", "serving", "slice", "sliced", "small", "tbsp", "tsp",
+];
+
+/// One reading of the typed text. A food matches it if it has all of `terms`.
+pub struct Alternative {
+    pub terms: Vec<String>,
+    pub penalty: f64,
+}
+
+/// A typed word or two-word phrase. A food matches it if it matches any alternative.
+pub struct Clause {
+    /// In ascending order of penalty.
+    pub alternatives: Vec<Alternative>,
+    pub is_optional: bool,
+}
+
+pub struct SearchQuery {
+    pub clauses: Vec<Clause>,
+}
+
+pub fn split_query(text: &str) -> Vec<String> {
+    let mut words = split_words(text);
+    // On its own, a stop word is a prefix: `or` for `orange`.
+    if !words.iter().all(|word| is_stop_word(word)) {
+        words.retain(|word| !is_stop_word(word));
+    }
+    words.into_iter().unique().take(MAX_WORD_COUNT).collect()
+}
+
+impl SearchQuery {
+    pub fn new(words: &[String], vocabulary: &Vocabulary) -> Self {
+        let mut clauses = Vec::new();
+        let mut remaining_words = words;
+        while let [word, following_words @ ..] = remaining_words {
+            let phrase = following_words
+                .first()
+                .and_then(|next_word| read_phrase(word, next_word, vocabulary));
+            if let Some(alternatives) = phrase {
+                clauses.push(Clause::new(alternatives, false));
+                remaining_words = &following_words[1..];
+            } else {
+                let alternatives = read_word(word, following_words.is_empty(), vocabulary);
+                clauses.push(Clause::new(alternatives, is_optional_word(word)));
+                remaining_words = following_words;
+            }
+        }
+        if clauses.iter().all(|clause| clause.is_optional) {
+            for clause in &mut clauses {
+                clause.is_optional = false;
+            }
+        }
+        Self { clauses }
+    }
+}
+
+impl Clause {
+    fn new(mut alternatives: Vec<Alternative>, is_optional: bool) -> Self {
+        let synonyms = alternatives
+            .iter()
+            .flat_map(|alternative| {
+                find_synonyms(&alternative.terms).map(|synonym| Alternative {
+                    terms: synonym.catalog_terms.clone(),
+                    penalty: alternative.penalty + synonym.penalty,
+                })
+            })
+            .filter(|synonym| synonym.penalty <= MAX_LAST_COMPLETION_GAP)
+            .collect_vec();
+        alternatives.extend(synonyms);
+        alternatives.sort_by(|first, second| first.penalty.total_cmp(&second.penalty));
+        Self {
+            alternatives,
+            is_optional,
+        }
+    }
+}
+
+/// Numbers, also with a unit (`2`, `100g`), and `OPTIONAL_TERMS`.
+fn is_optional_word(word: &str) -> bool {
+    let suffix = word.trim_start_matches(|character: char| character.is_ascii_digit());
+    matches!(suffix, "" | "g" | "ml" | "oz") || OPTIONAL_TERMS.contains(&stem_word(word).as_str())
+}
+
+/// Reads two words as one clause if they have a synonym or are also written as one word.
+fn read_phrase(first: &str, second: &str, vocabulary: &Vocabulary) -> Option<Vec<Alternative>> {
+    let terms = vec![stem_word(first), stem_word(second)];
+    let compound = join_compound(first, second);
+    let is_compound = vocabulary.get_term(&compound).is_some_and(|term| {
+        let is_unfinished = second.len() < 3 && first.parse::<u32>().is_err();
+        !is_unfinished && (term.is_generic || term.weight >= 20)
+    });
+    if !is_compound && find_synonyms(&terms).next().is_none() {
+        return None;
+    }
+    Some(vec![
+        Alternative {
+            terms,
+            penalty: 0.0,
+        },
+        Alternative {
+            terms: vec![compound],
+            penalty: COMPOUND_PENALTY,
+        },
+    ])
+}
+
+fn read_word(word: &str, is_last: bool, vocabulary: &Vocabulary) -> Vec<Alternative> {
+    let stem = stem_word(word);
+    let is_correctable = vocabulary.is_correctable(word);
+    let mut readings = Vec::new();
+    for term in vocabulary.iter() {
+        let (penalty, max_gap) = if term.term == stem {
+            (0.0, f64::INFINITY)
+        } else if term.term.starts_with(word) {
+            let max_gap = if is_last {
+                MAX_LAST_COMPLETION_GAP
+            } else {
+                MAX_PENALTY_GAP
+            };
+            (COMPLETION_PENALTY, max_gap)
+        } else if is_correctable && let Some(penalty) = get_typo_penalty(&stem, &term.term) {
+            (penalty, MAX_PENALTY_GAP)
+        } else {
+            continue;
+        };
+        readings.push((
+            vec![term.term.clone()],
+            penalty + get_rarity_penalty(term),
+            max_gap,
+        ));
+    }
+
+    let min_penalty = readings
+        .iter()
+        .map(|&(_, penalty, _)| penalty)
+        .fold(f64::INFINITY, f64::min);
+    let single_terms = readings
+        .into_iter()
+        .filter(|&(_, penalty, max_gap)| penalty - min_penalty <= max_gap)
+        .map(|(terms, penalty, _)| Alternative {
+            terms,
+            penalty: penalty - min_penalty,
+        });
+    let compounds = split_compound(word)
+        .filter(|parts| {
+            is_correctable && parts.iter().all(|part| is_generic_term(part, vocabulary))
+        })
+        .map(|parts| Alternative {
+            terms: parts.into(),
+            penalty: COMPOUND_PENALTY,
+        });
+    single_terms.chain(compounds).collect()
+}
+
+fn is_generic_term(term: &str, vocabulary: &Vocabulary) -> bool {
+    vocabulary
+        .get_term(term)
+        .is_some_and(|term| term.is_generic)
+}
+
+/// Product names have typos of their own, so a term that no generic food has is less credible.
+fn get_rarity_penalty(term: &TermStatistics) -> f64 {
+    let product_penalty = if term.is_generic {
+        0.0
+    } else {
+        PRODUCT_ONLY_PENALTY
+    };
+    product_penalty - FREQUENCY_BONUS_FACTOR * f64::from(term.weight).ln()
+}
+
+fn get_typo_penalty(typed_term: &str, term: &str) -> Option<f64> {
+    if typed_term.len().abs_diff(term.len()) > 2 {
+        return None;
+    }
+    let has_same_initial = typed_term[..1] == term[..1];
+    match strsim::osa_distance(typed_term, term) {
+        1 if has_same_initial => Some(FIRST_EDIT_PENALTY),
+        1 => Some(FIRST_EDIT_PENALTY + FURTHER_EDIT_PENALTY),
+        2 if has_same_initial && typed_term.len() >= MIN_TWO_EDIT_LENGTH => {
+            Some(FIRST_EDIT_PENALTY + FURTHER_EDIT_PENALTY)
+        }
+        _ => None,
+    }
+}
