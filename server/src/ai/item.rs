@@ -1,0 +1,147 @@
+//! One food of a scan result.
+
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use crate::foods::food::{BaseUnit, Food, Portion};
+
+const MAX_NAME_LENGTH: usize = 80;
+const MAX_VALUE: f64 = 10_000.0;
+
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Nutrients {
+    pub kcal: f64,
+    pub protein_g: f64,
+    pub carbs_g: f64,
+    pub fat_g: f64,
+    #[schema(required)]
+    pub fiber_g: Option<f64>,
+    #[schema(required)]
+    pub sugar_g: Option<f64>,
+}
+
+impl Nutrients {
+    fn from_food(food: &Food) -> Self {
+        Self {
+            kcal: food.kcal,
+            protein_g: food.protein_g,
+            carbs_g: food.carbs_g,
+            fat_g: food.fat_g,
+            fiber_g: food.fiber_g,
+            sugar_g: food.sugar_g,
+        }
+    }
+
+    /// Converts values per 100 g or ml to values for `base_amount` of the same unit.
+    pub fn scale_from_100(self, base_amount: f64) -> Self {
+        let scale = |value: f64| value * base_amount / 100.0;
+        Self {
+            kcal: scale(self.kcal),
+            protein_g: scale(self.protein_g),
+            carbs_g: scale(self.carbs_g),
+            fat_g: scale(self.fat_g),
+            fiber_g: self.fiber_g.map(scale),
+            sugar_g: self.sugar_g.map(scale),
+        }
+    }
+
+    fn is_within_limits(&self) -> bool {
+        [self.kcal, self.protein_g, self.carbs_g, self.fat_g]
+            .into_iter()
+            .chain(self.fiber_g)
+            .chain(self.sugar_g)
+            .all(|value| (0.0..=MAX_VALUE).contains(&value))
+    }
+}
+
+#[derive(Clone, Copy, Debug, Serialize, ToSchema)]
+#[serde(rename_all = "lowercase")]
+pub enum NutrientSource {
+    Catalog,
+    Label,
+    Model,
+}
+
+/// An amount of a food, such as 2 slices of 25 g.
+#[derive(Debug)]
+pub struct Measure {
+    pub qty: f64,
+    pub unit: String,
+    /// Size of one `unit` in the food's base unit.
+    pub unit_size: f64,
+}
+
+impl Measure {
+    pub fn new(qty: f64, unit: &str, unit_size: f64) -> Self {
+        Self {
+            qty,
+            unit: unit.to_owned(),
+            unit_size,
+        }
+    }
+}
+
+/// Nutrients are for the whole `qty`.
+#[derive(Clone, Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ScanItem {
+    #[schema(min_length = 1, max_length = 80)]
+    pub name: String,
+    #[schema(exclusive_minimum = 0, maximum = 10000)]
+    pub qty: f64,
+    /// What `qty` counts, without a number: `g`, `ml`, `cup`, `slice`, `serving` and so on.
+    pub unit: String,
+    #[serde(flatten)]
+    pub nutrients: Nutrients,
+    /// Grams in one `unit`; null for a volume of unknown density or a serving of unknown size.
+    #[schema(required)]
+    pub grams_per_unit: Option<f64>,
+    /// The unit of `baseAmountPerUnit` and of each portion's `amount`.
+    pub base_unit: BaseUnit,
+    /// Size of one `unit` in `baseUnit`; null for a serving of unknown size, which has no portions.
+    /// The item equals `qty * baseAmountPerUnit / portion.amount` of any portion.
+    #[schema(required)]
+    pub base_amount_per_unit: Option<f64>,
+    /// Other measures of this food, as in `Food`.
+    pub portions: Vec<Portion>,
+    pub nutrient_source: NutrientSource,
+}
+
+impl ScanItem {
+    pub fn from_food(food: &Food, measure: Measure) -> Self {
+        let name = match &food.brand {
+            Some(brand) => format!("{} ({brand})", food.name),
+            None => food.name.clone(),
+        };
+        Self {
+            name: shorten_name(&name),
+            qty: measure.qty,
+            unit: measure.unit,
+            nutrients: Nutrients::from_food(food).scale_from_100(measure.qty * measure.unit_size),
+            grams_per_unit: food.grams_per_unit.map(|grams| grams * measure.unit_size),
+            base_unit: food.unit,
+            base_amount_per_unit: Some(measure.unit_size),
+            portions: food.portions.clone(),
+            nutrient_source: NutrientSource::Catalog,
+        }
+    }
+
+    /// Checks the journal's limits for a name, a quantity and nutrients.
+    pub fn is_within_limits(&self) -> bool {
+        (1..=MAX_NAME_LENGTH).contains(&self.name.chars().count())
+            && self.qty > 0.0
+            && self.qty <= MAX_VALUE
+            && self.nutrients.is_within_limits()
+    }
+}
+
+/// Truncates `name` to `MAX_NAME_LENGTH` characters, at a word boundary if it has one.
+pub fn shorten_name(name: &str) -> String {
+    let name = name.trim();
+    let Some((limit_index, _)) = name.char_indices().nth(MAX_NAME_LENGTH) else {
+        return name.to_owned();
+    };
+    let end_index = name[..limit_index].rfind(' ').unwrap_or(limit_index);
+    name[..end_index].trim_end_matches([',', ' ']).to_owned()
+}

@@ -1,0 +1,21 @@
+use std::ops::RangeInclusive;
+
+use crate::error::{ApiError, ApiResult};
+
+/// Returns `text` without surrounding whitespace, if its character count is then within `limits`.
+pub fn validate_text<'a>(
+    field_name: &str,
+    text: &'a str,
+    limits: RangeInclusive<usize>,
+) -> ApiResult<&'a str> {
+    let text = text.trim();
+    let character_count = text.chars().count();
+    if !limits.contains(&character_count) {
+        return Err(ApiError::InvalidRequest(format!(
+            "{field_name} must have {} to {} characters, got {character_count}",
+            limits.start(),
+            limits.end()
+        )));
+    }
+    Ok(text)
+}
