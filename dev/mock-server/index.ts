@@ -5,7 +5,9 @@ import path from 'node:path';
 import express from 'express';
 
 import type { DevPorts } from '../ports';
+import { createMockInferenceRouter, MOCK_MODEL_NAME } from './inference';
 import { createMockPlayStore } from './playStore';
+import { startMockSmtpServer } from './smtp';
 
 /** Git ignores this directory. */
 const KEY_DIRECTORY = path.resolve(__dirname, '../../node_modules/.cache/platenote');
@@ -20,10 +22,20 @@ export async function startMockServer(
 ): Promise<ServiceEnvironment[]> {
   const baseUrl = `http://127.0.0.1:${ports.mockServer}`;
   const playStore = createMockPlayStore(baseUrl);
-  await once(express().use(playStore.router).listen(ports.mockServer, host), 'listening');
+  const app = express().use(playStore.router, createMockInferenceRouter());
+  await once(app.listen(ports.mockServer, host), 'listening');
+  await startMockSmtpServer(ports.smtp);
 
   const serviceAccountFile = path.join(KEY_DIRECTORY, `service-account-${ports.mockServer}.json`);
   mkdirSync(KEY_DIRECTORY, { recursive: true });
   writeFileSync(serviceAccountFile, playStore.serviceAccountKey);
-  return [{ PLAY_STORE_API_URL: baseUrl, PLAY_STORE_SERVICE_ACCOUNT_FILE: serviceAccountFile }];
+  return [
+    { PLAY_STORE_API_URL: baseUrl, PLAY_STORE_SERVICE_ACCOUNT_FILE: serviceAccountFile },
+    { INFERENCE_URL: `${baseUrl}/v1`, INFERENCE_MODEL: MOCK_MODEL_NAME },
+    {
+      SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,
+      REPORT_SENDER: 'server@example.com',
+      REPORT_RECIPIENT: 'operator@example.com',
+    },
+  ];
 }
