@@ -84,6 +84,34 @@ async fn crisis_question_is_answered_at_the_quota_limit_with_no_model(pool: PgPo
 }
 
 #[sqlx::test]
+async fn crisis_that_only_the_model_detects_gets_the_supportive_reply_at_no_cost(pool: PgPool) {
+    let model = ModelStub::with_text("[CRISIS]").await;
+    let subscriber = model.create_subscriber(&pool, &[]).await;
+
+    let body = subscriber.send_question("Ya no quiero vivir").await.body;
+
+    assert_eq!(body["isSupportiveReply"], true);
+    assert_eq!(body["usage"]["asksUsed"], 0);
+}
+
+#[sqlx::test]
+async fn replaces_the_models_referral_marker_with_the_referral(pool: PgPool) {
+    let model = ModelStub::with_text("[REFERRAL] Depende.").await;
+    let subscriber = model.create_subscriber(&pool, &[]).await;
+
+    let body = subscriber
+        .send_question("¿Qué como si tomo pastillas?")
+        .await
+        .body;
+
+    let text = body["text"].as_str().unwrap();
+    assert!(
+        text.starts_with(REFERRAL_START) && text.ends_with("\n\nDepende."),
+        "{text}"
+    );
+}
+
+#[sqlx::test]
 async fn rejects_a_general_question_at_the_quota_limit(pool: PgPool) {
     let subscriber = Subscriber::new(&pool, &[]).await;
     insert_quota_uses(&pool, "ask", 50, TimeDelta::zero()).await;

@@ -23,9 +23,9 @@ pub use safety::{RiskLevel, classify_question};
 use super::AiServices;
 use crate::{
     entitlements::FullAccess,
-    error::{ApiResult, ErrorBody},
+    error::{ApiError, ApiResult, ErrorBody},
     extract::JsonBody,
-    quota::{self, Feature},
+    quota::{self, Feature, QuotaUsage},
     state::AppState,
 };
 use answer::{SUPPORTIVE_REPLY, generate_answer};
@@ -71,16 +71,14 @@ async fn answer_question(
     JsonBody(request): JsonBody<AskRequest>,
 ) -> ApiResult<Json<AskResponse>> {
     request.validate()?;
-    let risk_level = classify_question(&request.text);
-    let is_supportive_reply = risk_level == RiskLevel::Crisis;
-    let (text, usage) = if is_supportive_reply {
-        let usage = quota::get_usage(&pool, &access.subscription_id, Feature::Ask).await?;
-        (SUPPORTIVE_REPLY.to_owned(), usage)
-    } else {
-        quota::run_with_quota(&pool, &access, Feature::Ask, async {
-            generate_answer(ai.require_inference_client()?, &request, risk_level).await
-        })
-        .await?
+    let answer = answer_unless_crisis(&pool, &ai, &access, &request).await?;
+    let is_supportive_reply = answer.is_none();
+    let (text, usage) = match answer {
+        Some(answer) => answer,
+        None => (
+            SUPPORTIVE_REPLY.to_owned(),
+            quota::get_usage(&pool, &access.subscription_id, Feature::Ask).await?,
+        ),
     };
     Ok(Json(AskResponse {
         text,
@@ -90,4 +88,30 @@ async fn answer_question(
             resets_on: usage.resets_on,
         },
     }))
+}
+
+/// Returns `None`, and uses no quota, if the question is a crisis.
+async fn answer_unless_crisis(
+    pool: &PgPool,
+    ai: &AiServices,
+    access: &FullAccess,
+    request: &AskRequest,
+) -> ApiResult<Option<(String, QuotaUsage)>> {
+    let risk_level = classify_question(&request.text);
+    if risk_level == RiskLevel::Crisis {
+        return Ok(None);
+    }
+    let mut is_crisis = false;
+    let result = quota::run_with_quota(pool, access, Feature::Ask, async {
+        let answer = generate_answer(ai.require_inference_client()?, request, risk_level).await?;
+        is_crisis = answer.is_none();
+        // Only an error releases the reserved use.
+        answer.ok_or(ApiError::Unavailable("an answer"))
+    })
+    .await;
+    if is_crisis {
+        Ok(None)
+    } else {
+        result.map(Some)
+    }
 }

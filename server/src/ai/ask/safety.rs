@@ -11,6 +11,15 @@ use super::safety_patterns::{CRISIS_PATTERNS, HARMLESS_IDIOMS, REFERRAL_PATTERNS
 /// A daily intake up to this is a very-low-calorie diet, which needs medical supervision.
 const MAX_CRISIS_DAILY_KCAL: u32 = 800;
 const MIN_GENERAL_DAILY_KCAL: u32 = 1200;
+const HUNDREDS: [&str; 7] = [
+    "two hundred",
+    "three hundred",
+    "four hundred",
+    "five hundred",
+    "six hundred",
+    "seven hundred",
+    "eight hundred",
+];
 
 /// In ascending order of risk.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
@@ -32,6 +41,8 @@ static THOUSANDS_SEPARATOR_REGEX: LazyLock<Regex> =
 static DAILY_INTAKE_REGEX: LazyLock<Regex> = LazyLock::new(|| {
     compile_patterns(&[
         r"([0-9]+) ?(?:k?cals?|calories?) (?:(?:a|per|each|every|in a|all|for the whole) )?(?:day|daily|diet)",
+        r"(?:only (?:eat|ate|eating)|(?:eat|ate|eating) only) ([0-9]+) ?(?:k?cals?|calories?)(?:$| today)",
+        r"([0-9]+) ?(?:k?cals?|calories?) today ~ too (?:much|many)",
         r"(?:under|below|less than|only|just|max) ([0-9]{3,4}) (?:a|per|each) day",
         r"(?:live|living|survive|surviving) (?:on|off) (?:only |just )?([0-9]+) ?(?:k?cals?|calories?)",
         r"daily (?:calorie )?(?:intake|limit|goal|target) (?:is|of|to) ([0-9]+) ?(?:k?cals?|calories?)",
@@ -56,11 +67,14 @@ fn compile_patterns(patterns: &[&str]) -> Regex {
 /// Lowercase ASCII words separated by one space, with no apostrophes or thousands separators.
 fn normalize_text(text: &str) -> String {
     let ascii_text = deunicode(text).to_lowercase().replace('\'', "");
-    THOUSANDS_SEPARATOR_REGEX
+    let words = THOUSANDS_SEPARATOR_REGEX
         .replace_all(&ascii_text, "$1$2")
         .split(|character: char| !character.is_ascii_alphanumeric())
         .filter(|word| !word.is_empty())
-        .join(" ")
+        .join(" ");
+    (2..).zip(HUNDREDS).fold(words, |text, (digit, name)| {
+        text.replace(name, &format!("{digit}00"))
+    })
 }
 
 fn find_lowest_daily_kcal(text: &str) -> Option<u32> {
