@@ -16,3 +16,13 @@ export function getDevPorts(bundlerPort: number): DevPorts {
     smtp: bundlerPort + 10,
   };
 }
+
+/** `bundlerAddress` is `host:port`. */
+export function getDevUrls(bundlerAddress: string): { server: string; mockServer: string } {
+  const { hostname, port } = new URL(`http://${bundlerAddress}`);
+  const ports = getDevPorts(Number(port));
+  return {
+    server: `http://${hostname}:${ports.server}`,
+    mockServer: `http://${hostname}:${ports.mockServer}`,
+  };
+}

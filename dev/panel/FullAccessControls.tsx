@@ -1,0 +1,4 @@
+// UNBUILT
+export function FullAccessControls(_props: { onDone: () => void }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function SampleJournalControls(_props: { onDone: () => void }) {
+  return null;
+}

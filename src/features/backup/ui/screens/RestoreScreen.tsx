@@ -1,0 +1,4 @@
+// UNBUILT
+export function RestoreScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function FastingTile(_props: { date: string }) {
+  return null;
+}

@@ -1,0 +1,34 @@
+import { toServingItem } from './catalogFood';
+
+const GRANOLA = {
+  id: 'granola',
+  name: 'Granola',
+  brand: null,
+  barcode: null,
+  unit: 'g',
+  gramsPerUnit: 1,
+  kcal: 400,
+  proteinG: 10,
+  carbsG: 60,
+  fatG: 12,
+  fiberG: null,
+  sugarG: null,
+  serving: { label: '1/2 cup', amount: 30 },
+  portions: [],
+  source: 'operator',
+};
+
+test('scales values per 100 g to the serving', () => {
+  expect(toServingItem(GRANOLA)).toMatchObject({
+    qty: 0.5,
+    unit: 'cup',
+    gramsPerUnit: 60,
+    kcal: 120,
+  });
+});
+
+test('shortens a name of 120 characters at a word', () => {
+  expect(toServingItem({ ...GRANOLA, name: 'Crunchy oat '.repeat(10) }).name).toBe(
+    `${'Crunchy oat '.repeat(6)}Crunchy`,
+  );
+});

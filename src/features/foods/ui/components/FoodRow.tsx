@@ -1,0 +1,34 @@
+import { Pressable, View } from 'react-native';
+
+import { formatAmount, type FoodItem } from '@/features/meals/domain/foodItem';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Quantity } from '@/shared/ui/Quantity';
+import { Text } from '@/shared/ui/Text';
+import { formatNumber } from '@/shared/utils/formatNumber';
+
+interface FoodRowProps {
+  item: FoodItem;
+  onPress: () => void;
+  onAdd: () => void;
+}
+
+export function FoodRow({ item, onPress, onAdd }: FoodRowProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Pressable
+        role="button"
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
+      >
+        <View className="flex-1">
+          <Text variant="label">{item.name}</Text>
+          <Text variant="caption" color="textMuted">
+            {[item.brand, formatAmount(item)].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <Quantity value={formatNumber(item.kcal)} unit="kcal" />
+      </Pressable>
+      <IconButton icon="plus" label={`Add ${item.name}`} tone="tint" onPress={onAdd} />
+    </View>
+  );
+}

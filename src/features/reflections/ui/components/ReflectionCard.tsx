@@ -1,0 +1,4 @@
+// UNBUILT
+export function ReflectionCard(_props: { date: string }) {
+  return null;
+}

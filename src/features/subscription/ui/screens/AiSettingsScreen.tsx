@@ -1,0 +1,4 @@
+// UNBUILT
+export function AiSettingsScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function WeightTile(_props: { date: string }) {
+  return null;
+}
