@@ -9,7 +9,7 @@ use serde::{Deserialize, Serialize, de::DeserializeOwned};
 use serde_json::{Value, json};
 use tokio::sync::Semaphore;
 
-use super::config::InferenceConfig;
+use super::{config::InferenceConfig, reply_schema::ReplySchema};
 use crate::error::{ApiError, ApiResult};
 
 const MAX_RESPONSE_BYTES: usize = 256 * 1024;
@@ -64,6 +64,15 @@ impl From<InferenceError> for ApiError {
 }
 
 #[derive(Serialize)]
+#[serde(tag = "type", content = "json_schema", rename_all = "snake_case")]
+enum ResponseFormat {
+    JsonSchema {
+        name: &'static str,
+        schema: ReplySchema,
+    },
+}
+
+#[derive(Serialize)]
 struct ChatRequest<'a> {
     model: &'a str,
     messages: &'a [ChatMessage],
@@ -71,7 +80,7 @@ struct ChatRequest<'a> {
     max_tokens: u32,
     temperature: f64,
     #[serde(skip_serializing_if = "Option::is_none")]
-    response_format: Option<Value>,
+    response_format: Option<ResponseFormat>,
     #[serde(skip_serializing_if = "Option::is_none")]
     reasoning_effort: Option<&'a str>,
 }
@@ -136,13 +145,13 @@ impl InferenceClient {
     pub async fn complete_json<T: DeserializeOwned>(
         &self,
         messages: &[ChatMessage],
-        schema_name: &str,
-        schema: Value,
+        schema_name: &'static str,
+        schema: ReplySchema,
     ) -> ApiResult<T> {
-        let response_format = json!({
-            "type": "json_schema",
-            "json_schema": { "name": schema_name, "schema": schema },
-        });
+        let response_format = ResponseFormat::JsonSchema {
+            name: schema_name,
+            schema,
+        };
         let content = self.complete(messages, 0.0, Some(response_format)).await?;
         Ok(serde_json::from_str(&content).map_err(|_| InferenceError::Malformed)?)
     }
@@ -151,7 +160,7 @@ impl InferenceClient {
         &self,
         messages: &[ChatMessage],
         temperature: f64,
-        response_format: Option<Value>,
+        response_format: Option<ResponseFormat>,
     ) -> Result<String, InferenceError> {
         let request = ChatRequest {
             model: &self.model,

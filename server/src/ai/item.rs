@@ -5,7 +5,8 @@ use utoipa::ToSchema;
 
 use crate::foods::food::{BaseUnit, Food, Portion};
 
-const MAX_NAME_LENGTH: usize = 80;
+pub const MAX_NAME_LENGTH: usize = 80;
+const MAX_UNIT_LENGTH: usize = 40;
 const MAX_VALUE: f64 = 10_000.0;
 
 #[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
@@ -115,9 +116,9 @@ impl ScanItem {
             None => food.name.clone(),
         };
         Self {
-            name: shorten_name(&name),
+            name: shorten_text(&name, MAX_NAME_LENGTH),
             qty: measure.qty,
-            unit: measure.unit,
+            unit: shorten_text(&measure.unit, MAX_UNIT_LENGTH),
             nutrients: Nutrients::from_food(food).scale_from_100(measure.qty * measure.unit_size),
             grams_per_unit: food.grams_per_unit.map(|grams| grams * measure.unit_size),
             base_unit: food.unit,
@@ -136,12 +137,19 @@ impl ScanItem {
     }
 }
 
-/// Truncates `name` to `MAX_NAME_LENGTH` characters, at a word boundary if it has one.
-pub fn shorten_name(name: &str) -> String {
-    let name = name.trim();
-    let Some((limit_index, _)) = name.char_indices().nth(MAX_NAME_LENGTH) else {
-        return name.to_owned();
+/// Truncates `text` to `max_length` characters, at a word boundary if it has one.
+pub fn shorten_text(text: &str, max_length: usize) -> String {
+    let text = text.trim();
+    let Some((limit_index, _)) = text.char_indices().nth(max_length) else {
+        return text.to_owned();
     };
-    let end_index = name[..limit_index].rfind(' ').unwrap_or(limit_index);
-    name[..end_index].trim_end_matches([',', ' ']).to_owned()
+    let kept_text = &text[..limit_index];
+    // A remark in parentheses is removed whole.
+    let open_remark_index = kept_text
+        .rfind(" (")
+        .filter(|index| !kept_text[*index..].contains(')'));
+    let end_index = open_remark_index
+        .or(kept_text.rfind(' '))
+        .unwrap_or(limit_index);
+    text[..end_index].trim_end_matches([',', ' ']).to_owned()
 }

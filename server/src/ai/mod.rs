@@ -5,6 +5,7 @@ mod config;
 mod describe;
 mod inference;
 mod item;
+mod reply_schema;
 mod reports;
 mod scan;
 mod validation;

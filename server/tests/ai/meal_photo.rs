@@ -142,6 +142,22 @@ async fn sends_the_note_as_a_json_string(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn requests_the_name_before_the_estimates(pool: PgPool) {
+    let model = ModelStub::with_json(json!({ "foods": [] })).await;
+    let subscriber = model.create_subscriber(&pool, &[]).await;
+
+    subscriber.send_photo("meal", &create_blank_png(8, 8)).await;
+
+    let requests = model.0.received_requests().await.unwrap();
+    let expected_format = concat!(
+        r#""response_format":{"type":"json_schema","json_schema":{"name":"meal_photo","schema":"#,
+        r#"{"type":"object","properties":{"foods":{"type":"array","items":"#,
+        r#"{"type":"object","properties":{"name":{"type":"string"},"grams":{"type":"number"},"#,
+    );
+    assert!(String::from_utf8_lossy(&requests[0].body).contains(expected_format));
+}
+
+#[sqlx::test]
 async fn reduces_the_photo_for_the_model(pool: PgPool) {
     let jpeg = capture_model_jpeg(&pool, &create_blank_png(2560, 64)).await;
 

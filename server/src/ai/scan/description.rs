@@ -16,6 +16,7 @@ use crate::{
         AiServices,
         describe::{Mention, resolve_description},
         inference::{ChatMessage, InferenceClient, InferenceError},
+        reply_schema::ReplySchema,
     },
     error::ApiResult,
 };
@@ -70,7 +71,7 @@ async fn resolve_with_model(
         ChatMessage::System(format!("{INSTRUCTIONS} {FOOD_FIELD_INSTRUCTIONS}")),
         ChatMessage::User(serde_json::Value::from_iter(entries).to_string()),
     ];
-    let schema = create_food_list_schema(&[("entry", json!({ "type": "integer" }))]);
+    let schema = create_food_list_schema(&[("entry", ReplySchema::Integer)]);
     let reply: FoodList<EntryFood> = client
         .complete_json(&messages, "description", schema)
         .await?;

@@ -1,17 +1,14 @@
 //! Label: Tesseract first, then the model.
 
 use serde::Deserialize;
-use serde_json::{Value, json};
 
-use super::{
-    model_food::{create_object_schema, list_macro_properties},
-    photo::Photo,
-};
+use super::{model_food::MACRO_PROPERTIES, photo::Photo};
 use crate::{
     ai::{
         AiServices,
         inference::{ChatMessage, InferenceClient},
         item::{NutrientSource, Nutrients, ScanItem},
+        reply_schema::ReplySchema,
     },
     error::{ApiError, ApiResult},
     foods::food::{BaseUnit, Portion},
@@ -70,20 +67,17 @@ pub async fn scan_label(ai: &AiServices, photo: Photo) -> ApiResult<ScanItem> {
         .ok_or(ApiError::LabelUnreadable)
 }
 
-fn create_reading_schema() -> Value {
-    let create_enum_schema = |values: &[&str]| json!({ "type": "string", "enum": values });
-    let nullable_number = json!({ "type": ["number", "null"] });
-    let mut properties = vec![
+fn create_reading_schema() -> ReplySchema {
+    let basis_properties = [
         (
             "basis",
-            create_enum_schema(&["per_serving", "per_100", "unreadable"]),
+            ReplySchema::Enum(&["per_serving", "per_100", "unreadable"]),
         ),
-        ("baseUnit", create_enum_schema(&["g", "ml"])),
+        ("baseUnit", ReplySchema::Enum(&["g", "ml"])),
+        ("servingSize", ReplySchema::NullableNumber),
     ];
-    properties.extend(list_macro_properties());
-    properties
-        .extend(["servingSize", "fiberG", "sugarG"].map(|name| (name, nullable_number.clone())));
-    create_object_schema(&properties)
+    let optional_properties = ["fiberG", "sugarG"].map(|name| (name, ReplySchema::NullableNumber));
+    ReplySchema::Object([&basis_properties, MACRO_PROPERTIES, &optional_properties].concat())
 }
 
 async fn read_with_model(client: &InferenceClient, jpeg: &[u8]) -> ApiResult<Option<LabelReading>> {

@@ -2,14 +2,14 @@
 
 use futures_util::future::try_join_all;
 use serde::Deserialize;
-use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::{
     ai::{
         describe::resolve_weighed_food,
         inference::InferenceError,
-        item::{NutrientSource, Nutrients, ScanItem, shorten_name},
+        item::{MAX_NAME_LENGTH, NutrientSource, Nutrients, ScanItem, shorten_text},
+        reply_schema::{Property, ReplySchema},
     },
     error::ApiResult,
     foods::food::BaseUnit,
@@ -37,40 +37,28 @@ pub struct FoodList<T> {
     pub foods: Vec<T>,
 }
 
-/// Returns the schema of an object that requires all of `properties`, given as name and schema.
-pub fn create_object_schema(properties: &[(&str, Value)]) -> Value {
-    json!({
-        "type": "object",
-        "properties": properties.iter().cloned().collect::<Value>(),
-        "required": properties.iter().map(|(name, _)| *name).collect::<Value>(),
-        "additionalProperties": false,
-    })
-}
+pub const MACRO_PROPERTIES: &[Property] = &[
+    ("kcal", ReplySchema::Number),
+    ("proteinG", ReplySchema::Number),
+    ("carbsG", ReplySchema::Number),
+    ("fatG", ReplySchema::Number),
+];
 
-pub fn list_macro_properties() -> [(&'static str, Value); 4] {
-    ["kcal", "proteinG", "carbsG", "fatG"].map(|name| (name, json!({ "type": "number" })))
-}
-
-/// Returns the schema of a `FoodList` whose elements are a `ModelFood` plus `extra_properties`.
-pub fn create_food_list_schema(extra_properties: &[(&str, Value)]) -> Value {
+/// Returns the schema of a `FoodList` whose elements are `extra_properties` plus a `ModelFood`.
+pub fn create_food_list_schema(extra_properties: &[Property]) -> ReplySchema {
     let amount_properties = [
-        ("name", json!({ "type": "string" })),
-        ("grams", json!({ "type": "number" })),
+        ("name", ReplySchema::String),
+        ("grams", ReplySchema::Number),
     ];
-    let properties = [
-        extra_properties,
-        &amount_properties,
-        &list_macro_properties(),
-    ]
-    .concat();
-    let foods = json!({ "type": "array", "items": create_object_schema(&properties) });
-    create_object_schema(&[("foods", foods)])
+    let food =
+        ReplySchema::Object([extra_properties, &amount_properties, MACRO_PROPERTIES].concat());
+    ReplySchema::Object(vec![("foods", ReplySchema::Array(Box::new(food)))])
 }
 
 impl ModelFood {
     fn to_item(&self) -> Result<ScanItem, InferenceError> {
         let item = ScanItem {
-            name: shorten_name(&self.name),
+            name: shorten_text(&self.name, MAX_NAME_LENGTH),
             qty: self.grams,
             unit: "g".into(),
             nutrients: self.nutrients,
