@@ -33,7 +33,7 @@ export const useCameraPermissions = createPermissionHook({
 
 /** A test sends an event with `fireEvent(screen.getByTestId('camera'), 'barcodeScanned', result)`. */
 export class CameraView extends Component<CameraViewProps> {
-  componentDidMount() {
+  override componentDidMount() {
     this.props.onCameraReady?.();
   }
 
@@ -41,7 +41,7 @@ export class CameraView extends Component<CameraViewProps> {
     return { uri: 'file:///cache/camera.jpg', width: 1200, height: 1600, format: 'jpg' };
   }
 
-  render() {
+  override render() {
     return <View {...this.props} testID="camera" />;
   }
 }
