@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import { lightColors } from '@/shared/styles/colors';
 import { chromium } from '@playwright/test';
 
-
 import { findChromium } from './chromium';
 
 const { headerStart, headerEnd, onPrimary, primary } = lightColors;
