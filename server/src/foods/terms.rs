@@ -17,7 +17,18 @@ pub fn split_words(text: &str) -> Vec<String> {
 pub fn is_stop_word(word: &str) -> bool {
     matches!(
         word,
-        "a" | "an" | "and" | "for" | "from" | "in" | "n" | "of" | "on" | "or" | "the" | "with"
+        "a" | "an"
+            | "and"
+            | "for"
+            | "from"
+            | "in"
+            | "n"
+            | "of"
+            | "on"
+            | "or"
+            | "the"
+            | "to"
+            | "with"
     )
 }
 

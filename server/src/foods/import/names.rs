@@ -1,6 +1,6 @@
 //! Turns the names of public data sets into names that a person would write.
 
-use std::sync::LazyLock;
+use std::{borrow::Cow, sync::LazyLock};
 
 use itertools::Itertools;
 use regex::Regex;
@@ -18,7 +18,7 @@ static CODING_NOTE: LazyLock<Regex> = LazyLock::new(|| {
         r",? NS as to (?:fresh|light),[^,]*|,? NS as to [^,]*|(?:,| or)? \(?NFS\b\)?",
         r"| \(Includes foods for USDA[^)]*\)| \(may [^)]*\)",
         r"|, (?:broilers? or fryers?|all (?:grades|classes|commercial varieties)|mixed species)\b",
-        r"|, (?:year round average|mature seeds|commercially prepared)\b",
+        r"|, (?:year round average|mature seeds|commercially prepared|from raw|includes skin)\b",
     ))
     .expect("the pattern is valid")
 });
@@ -32,9 +32,13 @@ static FOOD_GROUP: LazyLock<Regex> = LazyLock::new(|| {
 /// Decodes HTML entities, normalizes whitespace and capitals, and limits the length.
 /// Returns `None` if the text has no letter or digit.
 pub fn clean_name(text: &str) -> Option<String> {
-    // Open Food Facts has entities that were encoded twice, such as `&amp;quot;`.
-    let text = html_escape::decode_html_entities(text);
-    let text = html_escape::decode_html_entities(&text);
+    // Open Food Facts has entities that were encoded repeatedly, such as `&amp;amp;quot;`.
+    let mut text = text.to_owned();
+    while let Cow::Owned(decoded_text) = html_escape::decode_html_entities(&text)
+        && decoded_text != text
+    {
+        text = decoded_text;
+    }
     let name = text
         .split(|character: char| character.is_whitespace() || character.is_control())
         .filter(|word| !word.is_empty())

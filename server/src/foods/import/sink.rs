@@ -113,11 +113,7 @@ fn validate_food(record: FoodRecord, row_index: u64) -> Result<StagedFood, SkipR
         .transpose()?;
     let nutrients = validate_nutrients(record.nutrients, record.unit)?;
 
-    let aliases = record
-        .aliases
-        .iter()
-        .filter_map(|alias| clean_name(alias))
-        .join(";");
+    let aliases = record.aliases.join(";");
     let terms = [&name, brand.as_deref().unwrap_or_default(), &aliases]
         .into_iter()
         .flat_map(extract_terms)

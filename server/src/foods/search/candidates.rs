@@ -3,7 +3,7 @@
 use itertools::Itertools;
 use sqlx::PgConnection;
 
-use super::query::{Clause, SearchQuery};
+use super::query::{Clause, SearchMode, SearchQuery};
 use crate::foods::food::FoodSource;
 
 const MAX_GENERIC_COUNT: i64 = 200;
@@ -18,6 +18,7 @@ pub struct Candidate {
     pub kcal: f64,
     pub report_count: i32,
     pub is_generic: bool,
+    pub has_serving: bool,
 }
 
 pub async fn fetch_candidates(
@@ -31,7 +32,7 @@ pub async fn fetch_candidates(
     let generic_tsquery = format_conjunction(&required_clauses);
     let product_tsquery = format_conjunction(&all_clauses);
     let candidates = fetch_matches(connection, &generic_tsquery, &product_tsquery).await?;
-    if !candidates.is_empty() {
+    if !candidates.is_empty() || query.mode == SearchMode::WholeWords {
         return Ok(candidates);
     }
 
@@ -73,19 +74,20 @@ async fn fetch_matches(
     sqlx::query_as!(
         Candidate,
         r#"SELECT id AS "id!", source AS "source!: _", name AS "name!", brand, aliases,
-                  kcal AS "kcal!", report_count AS "report_count!", search_tier = 0 AS "is_generic!"
+                  kcal AS "kcal!", report_count AS "report_count!", search_tier = 0 AS "is_generic!",
+                  portions <> '[]' AS "has_serving!"
            FROM (
-               (SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+               (SELECT * FROM foods
                 WHERE search_tier = 0 AND search_terms @@ (SELECT $1::text::tsquery)
                 ORDER BY octet_length(name) - 8 * ln(1 + report_count::float8) LIMIT $3)
                UNION ALL
-               SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+               SELECT * FROM foods
                WHERE search_tier = 1 AND search_terms @@ (SELECT $2::text::tsquery)
                UNION ALL
-               SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+               SELECT * FROM foods
                WHERE search_tier = 2 AND search_terms @@ (SELECT $2::text::tsquery)
                UNION ALL
-               SELECT id, source, name, brand, aliases, kcal, report_count, search_tier FROM foods
+               SELECT * FROM foods
                WHERE search_tier = 3 AND search_terms @@ (SELECT $2::text::tsquery)
            ) AS matches
            LIMIT $4"#,

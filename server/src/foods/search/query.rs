@@ -27,13 +27,24 @@ const COMPOUND_PENALTY: f64 = 0.3;
 const OPTIONAL_TERMS: &[&str] = &[
     "bottle", "bowl", "can", "chopped", "cooked", "cup", "diced", "fillet", "fresh", "glass",
     "half", "handful", "homemade", "large", "medium", "mug", "organic", "piece", "plain", "plate",
-    "portion", "raw", "regular", "ripe", "serving", "slice", "sliced", "small", "tbsp", "tsp",
+    "portion", "regular", "ripe", "serving", "slice", "sliced", "small", "tbsp", "tsp",
 ];
 
 /// One reading of the typed text. A food matches it if it has all of `terms`.
 pub struct Alternative {
     pub terms: Vec<String>,
     pub penalty: f64,
+    pub is_correction: bool,
+}
+
+impl Alternative {
+    fn new(terms: Vec<String>, penalty: f64) -> Self {
+        Self {
+            terms,
+            penalty,
+            is_correction: false,
+        }
+    }
 }
 
 /// A typed word or two-word phrase. A food matches it if it matches any alternative.
@@ -43,8 +54,16 @@ pub struct Clause {
     pub is_optional: bool,
 }
 
+#[derive(Clone, Copy, PartialEq)]
+pub enum SearchMode {
+    /// A word may be a prefix, and one word may stay unmatched.
+    Incremental,
+    WholeWords,
+}
+
 pub struct SearchQuery {
     pub clauses: Vec<Clause>,
+    pub mode: SearchMode,
 }
 
 pub fn split_query(text: &str) -> Vec<String> {
@@ -57,7 +76,7 @@ pub fn split_query(text: &str) -> Vec<String> {
 }
 
 impl SearchQuery {
-    pub fn new(words: &[String], vocabulary: &Vocabulary) -> Self {
+    pub fn new(words: &[String], vocabulary: &Vocabulary, mode: SearchMode) -> Self {
         let mut clauses = Vec::new();
         let mut remaining_words = words;
         while let [word, following_words @ ..] = remaining_words {
@@ -68,7 +87,7 @@ impl SearchQuery {
                 clauses.push(Clause::new(alternatives, false));
                 remaining_words = &following_words[1..];
             } else {
-                let alternatives = read_word(word, following_words.is_empty(), vocabulary);
+                let alternatives = read_word(word, following_words.is_empty(), vocabulary, mode);
                 clauses.push(Clause::new(alternatives, is_optional_word(word)));
                 remaining_words = following_words;
             }
@@ -78,7 +97,7 @@ impl SearchQuery {
                 clause.is_optional = false;
             }
         }
-        Self { clauses }
+        Self { clauses, mode }
     }
 }
 
@@ -90,6 +109,7 @@ impl Clause {
                 find_synonyms(&alternative.terms).map(|synonym| Alternative {
                     terms: synonym.catalog_terms.clone(),
                     penalty: alternative.penalty + synonym.penalty,
+                    is_correction: alternative.is_correction,
                 })
             })
             .filter(|synonym| synonym.penalty <= MAX_LAST_COMPLETION_GAP)
@@ -121,62 +141,56 @@ fn read_phrase(first: &str, second: &str, vocabulary: &Vocabulary) -> Option<Vec
         return None;
     }
     Some(vec![
-        Alternative {
-            terms,
-            penalty: 0.0,
-        },
-        Alternative {
-            terms: vec![compound],
-            penalty: COMPOUND_PENALTY,
-        },
+        Alternative::new(terms, 0.0),
+        Alternative::new(vec![compound], COMPOUND_PENALTY),
     ])
 }
 
-fn read_word(word: &str, is_last: bool, vocabulary: &Vocabulary) -> Vec<Alternative> {
+fn read_word(
+    word: &str,
+    is_last: bool,
+    vocabulary: &Vocabulary,
+    mode: SearchMode,
+) -> Vec<Alternative> {
     let stem = stem_word(word);
     let is_correctable = vocabulary.is_correctable(word);
     let mut readings = Vec::new();
     for term in vocabulary.iter() {
-        let (penalty, max_gap) = if term.term == stem {
-            (0.0, f64::INFINITY)
-        } else if term.term.starts_with(word) {
+        let (penalty, max_gap, is_correction) = if term.term == stem {
+            (0.0, f64::INFINITY, false)
+        } else if mode == SearchMode::Incremental && term.term.starts_with(word) {
             let max_gap = if is_last {
                 MAX_LAST_COMPLETION_GAP
             } else {
                 MAX_PENALTY_GAP
             };
-            (COMPLETION_PENALTY, max_gap)
-        } else if is_correctable && let Some(penalty) = get_typo_penalty(&stem, &term.term) {
-            (penalty, MAX_PENALTY_GAP)
+            (COMPLETION_PENALTY, max_gap, false)
+        } else if is_correctable && let Some(penalty) = get_typo_penalty([word, &stem], &term.term)
+        {
+            (penalty, MAX_PENALTY_GAP, true)
         } else {
             continue;
         };
-        readings.push((
-            vec![term.term.clone()],
-            penalty + get_rarity_penalty(term),
-            max_gap,
-        ));
+        let alternative = Alternative {
+            terms: vec![term.term.clone()],
+            penalty: penalty + get_rarity_penalty(term),
+            is_correction,
+        };
+        readings.push((alternative, max_gap));
     }
 
-    let min_penalty = readings
-        .iter()
-        .map(|&(_, penalty, _)| penalty)
-        .fold(f64::INFINITY, f64::min);
+    let min_penalty = (readings.iter().map(|(item, _)| item.penalty)).fold(f64::INFINITY, f64::min);
     let single_terms = readings
         .into_iter()
-        .filter(|&(_, penalty, max_gap)| penalty - min_penalty <= max_gap)
-        .map(|(terms, penalty, _)| Alternative {
-            terms,
-            penalty: penalty - min_penalty,
+        .filter_map(|(mut alternative, max_gap)| {
+            alternative.penalty -= min_penalty;
+            (alternative.penalty <= max_gap).then_some(alternative)
         });
     let compounds = split_compound(word)
         .filter(|parts| {
             is_correctable && parts.iter().all(|part| is_generic_term(part, vocabulary))
         })
-        .map(|parts| Alternative {
-            terms: parts.into(),
-            penalty: COMPOUND_PENALTY,
-        });
+        .map(|parts| Alternative::new(parts.into(), COMPOUND_PENALTY));
     single_terms.chain(compounds).collect()
 }
 
@@ -196,15 +210,16 @@ fn get_rarity_penalty(term: &TermStatistics) -> f64 {
     product_penalty - FREQUENCY_BONUS_FACTOR * f64::from(term.weight).ln()
 }
 
-fn get_typo_penalty(typed_term: &str, term: &str) -> Option<f64> {
-    if typed_term.len().abs_diff(term.len()) > 2 {
+/// Compares both the word and its stem, because a typo can change what stemming removes.
+fn get_typo_penalty([word, stem]: [&str; 2], term: &str) -> Option<f64> {
+    if stem.len().abs_diff(term.len()) > 2 {
         return None;
     }
-    let has_same_initial = typed_term[..1] == term[..1];
-    match strsim::osa_distance(typed_term, term) {
+    let has_same_initial = word[..1] == term[..1];
+    match strsim::osa_distance(word, term).min(strsim::osa_distance(stem, term)) {
         1 if has_same_initial => Some(FIRST_EDIT_PENALTY),
         1 => Some(FIRST_EDIT_PENALTY + FURTHER_EDIT_PENALTY),
-        2 if has_same_initial && typed_term.len() >= MIN_TWO_EDIT_LENGTH => {
+        2 if has_same_initial && word.len() >= MIN_TWO_EDIT_LENGTH => {
             Some(FIRST_EDIT_PENALTY + FURTHER_EDIT_PENALTY)
         }
         _ => None,

@@ -8,11 +8,20 @@ const SYNONYM_PENALTY: f64 = 0.3;
 /// The reverse direction is often ambiguous: a cookie is a biscuit, but not an American one.
 const REVERSE_SYNONYM_PENALTY: f64 = 3.0;
 
+const COOKING_METHOD_PENALTY: f64 = 2.0;
+
+/// USDA lists most vegetables as `cooked`, whatever the method.
+const COOKING_METHODS: &[&str] = &[
+    "baked", "boiled", "grilled", "roasted", "sauteed", "steamed",
+];
+
 const SYNONYM_PAIRS: &[(&str, &str)] = &[
+    ("americano", "brewed coffee"),
     ("aubergine", "eggplant"),
     ("bap", "roll"),
     ("bbq", "barbecue"),
     ("beetroot", "beet"),
+    ("bell pepper", "sweet pepper"),
     ("bicarbonate of soda", "baking soda"),
     ("biscuit", "cookie"),
     ("blt", "bacon lettuce tomato sandwich"),
@@ -39,6 +48,7 @@ const SYNONYM_PAIRS: &[(&str, &str)] = &[
     ("filet", "fillet"),
     ("fish finger", "fish stick"),
     ("fizzy drink", "soft drink"),
+    ("flat white", "latte"),
     ("flavour", "flavor"),
     ("flavoured", "flavored"),
     ("fries", "french fries"),
@@ -88,7 +98,6 @@ const SYNONYM_PAIRS: &[(&str, &str)] = &[
     ("soya", "soy"),
     ("sparkling", "carbonated"),
     ("spring onion", "green onion"),
-    ("steamed", "cooked"),
     ("sultana", "golden raisin"),
     ("swede", "rutabaga"),
     ("sweetcorn", "corn"),
@@ -111,7 +120,7 @@ pub struct Synonym {
 }
 
 static SYNONYMS: LazyLock<Vec<Synonym>> = LazyLock::new(|| {
-    let create_synonym = |typed_name, catalog_name, penalty| Synonym {
+    let create_synonym = |typed_name: &str, catalog_name: &str, penalty| Synonym {
         typed_terms: extract_terms(typed_name),
         catalog_terms: extract_terms(catalog_name),
         penalty,
@@ -124,6 +133,11 @@ static SYNONYMS: LazyLock<Vec<Synonym>> = LazyLock::new(|| {
                 create_synonym(usda_name, name, REVERSE_SYNONYM_PENALTY),
             ]
         })
+        .chain(
+            COOKING_METHODS
+                .iter()
+                .map(|method| create_synonym(method, "cooked", COOKING_METHOD_PENALTY)),
+        )
         .collect()
 });
 

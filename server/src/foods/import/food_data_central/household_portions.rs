@@ -20,6 +20,9 @@ const MAX_PORTION_COUNT: usize = 12;
 const MAX_LABEL_LENGTH: usize = 40;
 /// A household measure stands for the typical amount if it is within this factor of it.
 const MAX_SERVING_RATIO: f64 = 2.05;
+const SAME_AMOUNT_RATIO: f64 = 1.05;
+/// How much nearer a `SPECIAL_SIZE` must be to become the serving.
+const SPECIAL_SIZE_FACTOR: f64 = 1.6;
 /// Without a typical amount, heavier portions are a whole roast or package, not a serving.
 const MAX_SERVING_GRAMS: f64 = 400.0;
 
@@ -33,6 +36,17 @@ static CODING_MEASURE: LazyLock<Regex> = LazyLock::new(|| {
 static ANNOTATION: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(r"( \([\d.]+ (?:fl oz|liters?))[^)]*(\))| ?\([^)]*\)?|, any size|NLEA ")
         .expect("the pattern is valid")
+});
+
+/// Unusual and prepackaged sizes, and brand names, which have a capital letter.
+static SPECIAL_SIZE: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new("large|mini|calorie|individual|single serving|pouch|packet|[A-Z]")
+        .expect("the pattern is valid")
+});
+
+/// A label such as `1 6 oz container`, whose two numbers read as one.
+static LEADING_SIZE: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"^1 ([\d.]+ (?:oz|fl oz|calorie)) (.+)").expect("the pattern is valid")
 });
 
 #[derive(Deserialize)]
@@ -70,6 +84,7 @@ impl PortionRow {
         }
         let label = remove_coding_notes(&ANNOTATION.replace_all(&text, "$1$2"));
         let label = label.split_whitespace().join(" ");
+        let label = LEADING_SIZE.replace(&label, "1 $2 ($1)").into_owned();
         (label.contains(' ') && label.len() <= MAX_LABEL_LENGTH).then_some(label)
     }
 }
@@ -97,7 +112,7 @@ pub fn create_portions(mut rows: Vec<(PortionRow, &str)>) -> Vec<Portion> {
     let typical_serving = typical_serving.filter(|typical| {
         serving
             .as_ref()
-            .is_none_or(|serving| get_ratio(serving.amount, typical.amount) > 1.05)
+            .is_none_or(|serving| get_ratio(serving.amount, typical.amount) > SAME_AMOUNT_RATIO)
     });
     if serving.is_none() && typical_serving.is_none() {
         return Vec::new();
@@ -113,26 +128,44 @@ fn get_ratio(first: f64, second: f64) -> f64 {
 }
 
 fn find_nearest_portion(portions: &[Portion], typical_amount: f64) -> Option<usize> {
+    let get_distance = |portion: &Portion| {
+        let is_special_size = SPECIAL_SIZE.is_match(&portion.label);
+        let factor = if is_special_size {
+            SPECIAL_SIZE_FACTOR
+        } else {
+            1.0
+        };
+        // The typical amount is often exactly two of the food's natural unit, such as a cookie.
+        let is_half = get_ratio(2.0 * portion.amount, typical_amount) < SAME_AMOUNT_RATIO;
+        factor
+            * if is_half {
+                SAME_AMOUNT_RATIO
+            } else {
+                get_ratio(portion.amount, typical_amount)
+            }
+    };
     portions
         .iter()
-        .map(|portion| get_ratio(portion.amount, typical_amount))
+        .map(get_distance)
         .enumerate()
-        .filter(|&(_, ratio)| ratio <= MAX_SERVING_RATIO)
+        .filter(|&(_, distance)| distance <= MAX_SERVING_RATIO)
         .min_by(|(_, first), (_, second)| first.total_cmp(second))
         .map(|(index, _)| index)
 }
 
 fn find_likely_serving(portions: &[Portion]) -> Option<usize> {
-    // A food that is also measured by the spoon, such as oil, is rarely eaten by the cup.
-    const PREFERRED_MEASURES: [&str; 5] = ["medium", "serving", "tbsp", "tablespoon", "slice"];
+    let get_rank = |portion: &Portion| match portion.label.split([' ', ',']).nth(1) {
+        Some("medium") => 0,
+        Some("serving") => 1,
+        // A food that is also measured by the spoon, such as oil, is rarely eaten by the cup.
+        Some("tbsp" | "tablespoon" | "tsp" | "teaspoon" | "slice") => 2,
+        _ if portion.label == "1 fl oz" => 4,
+        _ => 3,
+    };
     portions
         .iter()
         .enumerate()
         .filter(|(_, portion)| portion.amount <= MAX_SERVING_GRAMS)
-        .min_by_key(|(_, portion)| {
-            let measure = portion.label.split([' ', ',']).nth(1).unwrap_or_default();
-            let rank = PREFERRED_MEASURES.iter().position(|&name| name == measure);
-            (portion.label == "1 fl oz", rank.unwrap_or(usize::MAX))
-        })
+        .min_by_key(|(_, portion)| get_rank(portion))
         .map(|(index, _)| index)
 }
