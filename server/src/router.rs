@@ -60,10 +60,12 @@ fn create_api_router(throttle: impl Fn(RouteGroup, ApiRouter) -> ApiRouter) -> A
         .merge(entitlements::create_router())
         .layer(timeout_layer(REQUEST_TIMEOUT))
         .merge(ai::create_router().layer(timeout_layer(AI_REQUEST_TIMEOUT)));
+    let report_routes = ai::create_report_router().layer(timeout_layer(REQUEST_TIMEOUT));
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(health::create_router().layer(timeout_layer(REQUEST_TIMEOUT)))
         .merge(throttle(RouteGroup::Food, food_routes))
         .merge(throttle(RouteGroup::Access, access_routes))
+        .merge(throttle(RouteGroup::Report, report_routes))
 }
 
 pub fn create_openapi_document() -> utoipa::openapi::OpenApi {

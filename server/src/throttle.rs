@@ -20,7 +20,8 @@ use utoipa_axum::router::OpenApiRouter;
 
 use crate::{error::ApiError, state::AppState};
 
-const ONE_MINUTE: Duration = Duration::from_secs(60);
+const ONE_MINUTE: Duration = Duration::from_mins(1);
+const ONE_HOUR: Duration = Duration::from_hours(1);
 /// One IPv6 client controls a whole /64 network.
 const IPV6_NETWORK_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
 
@@ -30,9 +31,13 @@ pub struct ThrottleConfig {
     #[arg(long, env, default_value = "600")]
     food_requests_per_minute: NonZeroU32,
 
-    /// Requests per minute and client to /installs, /entitlement and /ai together
+    /// Requests per minute and client to /installs, /entitlement, /ai/scan and /ai/ask together
     #[arg(long, env, default_value = "120")]
     access_requests_per_minute: NonZeroU32,
+
+    /// Requests per hour and client to /ai/reports, each of which sends a mail
+    #[arg(long, env, default_value = "10")]
+    report_requests_per_hour: NonZeroU32,
 
     /// Comma-separated CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted
     #[arg(long, env, value_delimiter = ',')]
@@ -43,21 +48,23 @@ pub struct ThrottleConfig {
 pub enum RouteGroup {
     Food,
     Access,
+    Report,
 }
 
-/// Applies the group's limit as a token bucket that holds one minute of requests.
+/// Applies the group's limit as a token bucket that holds the requests of one interval.
 pub fn apply_throttle(
     config: &ThrottleConfig,
     group: RouteGroup,
     router: OpenApiRouter<AppState>,
 ) -> OpenApiRouter<AppState> {
-    let requests_per_minute = match group {
-        RouteGroup::Food => config.food_requests_per_minute.get(),
-        RouteGroup::Access => config.access_requests_per_minute.get(),
+    let (request_count, interval) = match group {
+        RouteGroup::Food => (config.food_requests_per_minute, ONE_MINUTE),
+        RouteGroup::Access => (config.access_requests_per_minute, ONE_MINUTE),
+        RouteGroup::Report => (config.report_requests_per_hour, ONE_HOUR),
     };
     let governor_config = GovernorConfigBuilder::default()
-        .period(ONE_MINUTE / requests_per_minute)
-        .burst_size(requests_per_minute)
+        .period(interval / request_count.get())
+        .burst_size(request_count.get())
         .key_extractor(ClientAddressExtractor {
             trusted_proxies: config.trusted_proxies.as_slice().into(),
         })

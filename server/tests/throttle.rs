@@ -64,6 +64,18 @@ async fn throttles_token_requests(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn throttles_answer_reports(pool: PgPool) {
+    let server = TestServer::new(&pool, &["--report-requests-per-hour=1"]);
+    let token = server.create_free_token().await;
+    let report = serde_json::json!({"text": "An answer."});
+    server.send_json("/ai/reports", Some(&token), &report).await;
+
+    let response = server.send_json("/ai/reports", Some(&token), &report).await;
+
+    assert_eq!(response.status, 429);
+}
+
+#[sqlx::test]
 async fn food_requests_do_not_count_against_token_requests(pool: PgPool) {
     let server = TestServer::new(&pool, &[ONE_REQUEST, "--access-requests-per-minute=1"]);
     server.send_get(FOOD_URI).await;

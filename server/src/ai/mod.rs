@@ -54,5 +54,4 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(scan::create_router())
         .merge(ask::create_router())
-        .merge(reports::create_router())
 }

@@ -35,6 +35,7 @@ const DEFAULT_FLAGS: &[&str] = &[
     "--token-secret=test-secret-of-at-least-32-bytes",
     "--food-requests-per-minute=1000000",
     "--access-requests-per-minute=1000000",
+    "--report-requests-per-hour=1000000",
 ];
 
 #[derive(Clone)]
