@@ -2,11 +2,13 @@
 
 use std::collections::HashMap;
 
+use itertools::Itertools;
+
 use super::table::{Nutrient, Table, Vote};
 use super::{Basis, LabelReading, Nutrients, ServingSize};
 
 /// The lead over the runner-up at which a value needs no further pass.
-const CERTAIN_LEAD: f64 = 0.85;
+const CERTAIN_LEAD: f64 = 0.7;
 /// The lead at which a value is accepted after the last pass.
 const MINIMUM_LEAD: f64 = 0.6;
 
@@ -74,21 +76,133 @@ impl Consensus {
         self.get_reading(MINIMUM_LEAD)
     }
 
+    /// A rival value counts against an amount only if the reading would be plausible with it, so
+    /// a pass that read 84 g for 8.4 g cancels nothing.
     fn get_reading(&self, minimum_lead: f64) -> Option<LabelReading> {
-        let get_amount = |nutrient| self.amounts.get(&nutrient)?.get_winner(minimum_lead);
-        let reading = LabelReading {
-            basis: self.basis.get_winner(minimum_lead)?,
-            serving_size: self.serving_size.get_winner(MINIMUM_LEAD),
+        let basis = self.basis.get_winner(minimum_lead)?;
+        let serving_size = self.serving_size.get_winner(MINIMUM_LEAD);
+        let get_votes = |nutrient| {
+            self.amounts
+                .get(&nutrient)
+                .map_or(&[][..], |tally| &tally.0)
+        };
+        let get_optional_amount = |nutrient| self.amounts.get(&nutrient)?.get_winner(minimum_lead);
+        let create_reading = |votes: &[&Vote<f64>]| LabelReading {
+            basis,
+            serving_size,
             serving_label: self.serving_label.get_winner(MINIMUM_LEAD),
             nutrients: Nutrients {
-                kcal: get_amount(Nutrient::Energy)?,
-                protein_g: get_amount(Nutrient::Protein)?,
-                carbs_g: get_amount(Nutrient::Carbs)?,
-                fat_g: get_amount(Nutrient::Fat)?,
-                fiber_g: get_amount(Nutrient::Fiber),
-                sugar_g: get_amount(Nutrient::Sugar),
+                kcal: votes[0].value,
+                protein_g: votes[1].value,
+                carbs_g: votes[2].value,
+                fat_g: votes[3].value,
+                fiber_g: get_optional_amount(Nutrient::Fiber),
+                sugar_g: get_optional_amount(Nutrient::Sugar),
             },
         };
-        reading.is_plausible().then_some(reading)
+        let sum_weights = |votes: &[&Vote<f64>]| votes.iter().map(|vote| vote.weight).sum::<f64>();
+        let mut combinations = [
+            Nutrient::Energy,
+            Nutrient::Protein,
+            Nutrient::Carbs,
+            Nutrient::Fat,
+        ]
+        .into_iter()
+        .map(get_votes)
+        .multi_cartesian_product()
+        .filter(|votes| create_reading(votes).is_plausible())
+        .sorted_by(|a, b| sum_weights(b).total_cmp(&sum_weights(a)));
+        let best = combinations.next()?;
+        let has_lead = combinations
+            .next()
+            .is_none_or(|rival| sum_weights(&best) - sum_weights(&rival) >= minimum_lead);
+        (has_lead && best.iter().all(|vote| vote.weight >= minimum_lead))
+            .then(|| create_reading(&best))
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::foods::food::BaseUnit;
+
+    /// Returns a pass over a table of 210 kcal, 30 g of carbohydrate and 7 g of fat.
+    fn create_table(protein_g: f64, sugar_g: f64, weight: f64) -> Table {
+        let amounts = [
+            (Nutrient::Energy, 210.0),
+            (Nutrient::Protein, protein_g),
+            (Nutrient::Carbs, 30.0),
+            (Nutrient::Fat, 7.0),
+            (Nutrient::Sugar, sugar_g),
+        ];
+        Table {
+            basis: Some(Basis::Per100(BaseUnit::G)),
+            amounts: amounts
+                .map(|(nutrient, value)| (nutrient, Some(Vote { value, weight })))
+                .into(),
+            ..Table::default()
+        }
+    }
+
+    fn combine_tables(tables: impl IntoIterator<Item = Table>) -> Consensus {
+        let mut consensus = Consensus::default();
+        tables
+            .into_iter()
+            .for_each(|table| consensus.add_table(table));
+        consensus
+    }
+
+    #[test]
+    fn one_confident_pass_is_certain() {
+        let consensus = combine_tables([create_table(6.0, 9.0, 0.9)]);
+
+        assert_eq!(
+            consensus.get_certain_reading().unwrap().nutrients.protein_g,
+            6.0
+        );
+    }
+
+    #[test]
+    fn one_unconfident_pass_is_rejected() {
+        let consensus = combine_tables([create_table(6.0, 9.0, 0.4)]);
+
+        assert_eq!(consensus.get_best_reading(), None);
+    }
+
+    #[test]
+    fn two_unconfident_passes_that_agree_are_certain() {
+        let consensus = combine_tables([create_table(6.0, 9.0, 0.4), create_table(6.0, 9.0, 0.4)]);
+
+        assert_eq!(
+            consensus.get_certain_reading().unwrap().nutrients.protein_g,
+            6.0
+        );
+    }
+
+    #[test]
+    fn two_plausible_values_for_a_macronutrient_are_rejected() {
+        let consensus = combine_tables([create_table(6.0, 9.0, 0.9), create_table(8.0, 9.0, 0.8)]);
+
+        assert_eq!(consensus.get_best_reading(), None);
+    }
+
+    #[test]
+    fn a_value_that_contradicts_the_energy_is_ignored() {
+        let consensus = combine_tables([create_table(64.0, 9.0, 0.9), create_table(6.4, 9.0, 0.8)]);
+
+        assert_eq!(
+            consensus.get_best_reading().unwrap().nutrients.protein_g,
+            6.4
+        );
+    }
+
+    #[test]
+    fn disputed_sugar_is_omitted() {
+        let consensus = combine_tables([create_table(6.0, 9.0, 0.9), create_table(6.0, 3.0, 0.9)]);
+
+        assert_eq!(
+            consensus.get_best_reading().unwrap().nutrients.sugar_g,
+            None
+        );
     }
 }

@@ -1,6 +1,7 @@
 //! Reads a nutrition table from a photo.
 
 mod consensus;
+mod layout;
 mod reader;
 mod reading;
 mod table;

@@ -65,5 +65,48 @@ impl LabelReading {
         nutrients.is_energy_consistent()
             && food_amount.is_none_or(|amount| macro_g <= amount * 1.45 + 1.0)
             && nutrients.sugar_g.unwrap_or(0.0) <= nutrients.carbs_g + 1.0
+            && (self.basis != Basis::PerServing
+                || nutrients.fiber_g.unwrap_or(0.0) <= nutrients.carbs_g + 1.0)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn create_nutrients(kcal: f64, fiber_g: Option<f64>) -> Nutrients {
+        Nutrients {
+            kcal,
+            protein_g: 10.0,
+            carbs_g: 40.0,
+            fat_g: 0.0,
+            fiber_g,
+            sugar_g: None,
+        }
+    }
+
+    #[test]
+    fn accepts_energy_within_label_rounding() {
+        assert!(create_nutrients(210.0, None).is_energy_consistent());
+    }
+
+    #[test]
+    fn rejects_kilojoules_given_as_kcal() {
+        assert!(!create_nutrients(837.0, None).is_energy_consistent());
+    }
+
+    #[test]
+    fn accepts_fibre_counted_as_zero_within_carbohydrate() {
+        assert!(create_nutrients(120.0, Some(20.0)).is_energy_consistent());
+    }
+
+    #[test]
+    fn accepts_fibre_counted_in_addition_to_carbohydrate() {
+        assert!(create_nutrients(240.0, Some(20.0)).is_energy_consistent());
+    }
+
+    #[test]
+    fn rejects_energy_that_is_not_a_number() {
+        assert!(!create_nutrients(f64::NAN, None).is_energy_consistent());
     }
 }

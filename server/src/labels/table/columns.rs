@@ -1,11 +1,17 @@
 //! Converts the quantities of a row into one value per table column.
 
+use itertools::Itertools;
+
 use super::Vote;
 use super::line::{Quantity, Row, Unit, parse_number};
+use super::vocabulary::get_edit_distance;
 
 const KILOJOULES_PER_KCAL: f64 = 4.184;
 /// Scales the weight of a value that needed a repair, so that one pass never makes it certain.
-const REPAIR_FACTOR: f64 = 0.8;
+const REPAIR_FACTOR: f64 = 0.7;
+
+/// North American labels round calories to a multiple of 5, so 229 is probably a misread 220.
+const UNROUNDED_CALORIES_FACTOR: f64 = 0.4;
 
 /// An unreadable cell is `None`, so that later cells keep their column index.
 pub type Cells = Vec<Option<Vote<f64>>>;
@@ -14,17 +20,24 @@ fn has_unit_in_name(row: &Row, unit: Unit) -> bool {
     row.name.iter().any(|word| Unit::parse(word) == unit)
 }
 
-pub fn has_gram_suffix(row: &Row) -> bool {
-    let first_unit = row.quantities.first().and_then(|quantity| quantity.unit);
-    first_unit == Some(Unit::Gram)
+/// Returns whether the table prints `Fat 3 g` and not `Fat (g) 3`.
+pub fn has_unit_suffixes(rows: &[&Row]) -> bool {
+    let first_quantities = rows.iter().filter_map(|row| row.quantities.first());
+    let suffix_count = first_quantities
+        .filter(|quantity| matches!(quantity.unit, Some(Unit::Gram | Unit::Other)))
+        .count();
+    suffix_count
+        > rows
+            .iter()
+            .filter(|row| has_unit_in_name(row, Unit::Gram))
+            .count()
 }
 
 fn create_vote(digits: &str, weight: f64) -> Option<Vote<f64>> {
     parse_number(digits).map(|value| Vote { value, weight })
 }
 
-/// `table_has_suffixes` says that the table prints `Fat 3 g` and not `Fat (g) 3`. OCR often
-/// reads that `g` as `9`, so a value without a unit in such a table has to end in one.
+/// OCR often reads `g` as `9`, so when `table_has_suffixes`, a value without a unit must end in 9.
 pub fn read_gram_cells(row: &Row, table_has_suffixes: bool) -> Cells {
     let mut quantities = row.quantities.iter().peekable();
     let mut cells = Vec::new();
@@ -94,13 +107,31 @@ fn select_energy_cells(row: &Row, unit: Unit) -> Cells {
             units[index + 1].get_or_insert(Unit::Kcal);
         }
     }
+    // `Calories 120` shares its line with the heading `% Daily Value`.
+    if is_named_calories(row) && units.first() == Some(&Some(Unit::Percent)) {
+        units[0] = None;
+    }
     let default_unit = if has_suffixes { Unit::Other } else { name_unit };
     row.quantities
         .iter()
         .zip(units)
         .filter(|(_, quantity_unit)| quantity_unit.unwrap_or(default_unit) == unit)
         .map(|(quantity, _)| create_vote(&quantity.digits, quantity.confidence))
+        .update(|cell| {
+            if let Some(vote) = cell
+                && is_named_calories(row)
+                && vote.value % 5.0 != 0.0
+            {
+                vote.weight *= UNROUNDED_CALORIES_FACTOR;
+            }
+        })
         .collect()
+}
+
+pub fn is_named_calories(row: &Row) -> bool {
+    row.name
+        .iter()
+        .any(|word| get_edit_distance(word, "calories").is_some())
 }
 
 /// Detects `1046/250`. The range is narrow, since a serving may also be a quarter of 100 g.

@@ -22,7 +22,7 @@ fn compile_regex(pattern: &str) -> Regex {
 static SERVING_PATTERNS: LazyLock<[Regex; 6]> = LazyLock::new(|| {
     [
         format!(r"(?:\bper|size):? ?(?:about )?{HOUSEHOLD_MEASURE} ?[({{] ?{SIZE}"),
-        format!(r"{SERVING}(?: ?size)?[^\d%]{{0,11}}{SIZE}(?: ?\((?:approx\.? ?)?{HOUSEHOLD_MEASURE}\))?"),
+        format!(r"{SERVING}(?: ?size)?\W{{0,4}}(?:approx|about|ca|of|de|di|van|von)?\W{{0,2}}{SIZE}(?: ?\((?:approx\.? ?)?{HOUSEHOLD_MEASURE}\))?"),
         format!(r"\b(?:pour|par) ?{HOUSEHOLD_MEASURE} ?[({{] ?{SIZE}"),
         format!(r"{SIZE} {SERVING}"),
         format!(r"[({{] ?{SIZE} ?[)}}]"),
@@ -38,6 +38,11 @@ static SERVING_COLUMN: LazyLock<Regex> = LazyLock::new(|| {
         r"{SERVING}\b|\bper (?:[a-z]{{3,}}|\d+ ?(?:g|ml)\b|\d\S* [a-z]{{3,}})"
     ))
 });
+static PREPOSITION: LazyLock<Regex> =
+    LazyLock::new(|| compile_regex(r"\b(?:per|par|pour|por|pro|je) ?$"));
+/// OCR reads `2/3` as `213`.
+static MISREAD_FRACTION: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"\b([123])1([2348])$"));
+static MISREAD_TABLESPOON: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"\bt[oh]sp\b"));
 static SERVING_SIZE_CAPTION: LazyLock<Regex> =
     LazyLock::new(|| compile_regex(&format!(r"{SERVING} ?size")));
 static AMOUNT_PER_SERVING: LazyLock<Regex> =
@@ -47,6 +52,8 @@ static AMOUNT_PER_SERVING: LazyLock<Regex> =
 pub struct HundredColumn {
     pub unit: BaseUnit,
     pub index: usize,
+    /// Whether the heading says `per 100 g` and not only `100 g`.
+    pub has_preposition: bool,
 }
 
 pub struct Header {
@@ -89,6 +96,7 @@ fn find_hundred_column(line: &Line) -> Option<HundredColumn> {
     Some(HundredColumn {
         unit: parse_base_unit(&parts["unit"]),
         index: follows_serving_column.into(),
+        has_preposition: PREPOSITION.is_match(preceding_text),
     })
 }
 
@@ -113,8 +121,10 @@ fn read_serving_size(line: &Line, parts: &Captures) -> Option<Vote<ServingSize>>
 
 fn read_serving_label(line: &Line, parts: &Captures) -> Option<Vote<String>> {
     let (count, noun) = (parts.name("count")?, parts.name("noun")?);
+    let count_text = MISREAD_FRACTION.replace(count.as_str().trim(), "$1/$2");
+    let noun_text = MISREAD_TABLESPOON.replace(noun.as_str(), "tbsp");
     Some(Vote {
-        value: format!("{} {}", count.as_str().trim(), noun.as_str()),
+        value: format!("{count_text} {noun_text}"),
         weight: line.get_confidence(count.start()..noun.end()),
     })
 }

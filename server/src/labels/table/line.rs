@@ -12,10 +12,16 @@ static MISREAD_QUANTITY: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(r"^([<(]?)([0-9oil]+(?:[.,][0-9oil]+)?)(g|ml|kcal|kj)?([,.)]?)$")
         .expect("valid regex")
 });
+/// A name joined to such a quantity, as in `SugarsOg`.
+static JOINED_QUANTITY: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new(r"([a-z]{2}[stner])([oil]g)\b").expect("valid regex"));
+/// `(g)` after a name, which OCR often reads as a digit.
+static MISREAD_GRAM: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new(r"[({\[][90q][)}\]]").expect("valid regex"));
 static TOKEN: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(
         r"(?x)
-        (?<number>\d+(?:[.,]\d+)?) \ ? (?<unit>%|(?:kcal|keal|cal|kj|ki|mg|mcg|ug|ml|gm|gr|g|q)\b)?
+        (?<number>\d+(?:[.,]\d+)?) \ ? (?<unit>%|(?:kcal|keal|keel|kal|hal|cal|kj|ki|mg|mcg|ug|ml|gm|g[rtf]?|q)\b)?
         | (?<zero>\b(?:traces?|nil)\b)
         | [a-z]+",
     )
@@ -27,15 +33,18 @@ pub enum Unit {
     Gram,
     Kcal,
     Kilojoule,
+    Percent,
     Other,
 }
 
 impl Unit {
     pub fn parse(text: &str) -> Self {
         match text {
-            "g" | "gm" | "gr" | "q" => Self::Gram,
-            "kcal" | "keal" | "cal" => Self::Kcal,
+            // A dagger that marks a footnote reads as `t` or `f`.
+            "g" | "gm" | "gr" | "q" | "gt" | "gf" => Self::Gram,
+            "kcal" | "keal" | "keel" | "kal" | "hal" | "cal" => Self::Kcal,
             "kj" | "ki" => Self::Kilojoule,
+            "%" => Self::Percent,
             _ => Self::Other,
         }
     }
@@ -55,7 +64,7 @@ pub struct Row {
     pub quantities: Vec<Quantity>,
 }
 
-/// A line in lower-case ASCII, with one space between words.
+/// A line in lower-case ASCII, with one space between words .
 pub struct Line {
     pub text: String,
     word_confidences: Vec<(Range<usize>, f64)>,
@@ -118,6 +127,14 @@ impl Line {
 
 fn normalize_word(text: &str, precedes_gram: bool) -> String {
     let word = deunicode::deunicode(text).to_lowercase();
+    let word = MISREAD_GRAM.replace(&word, "(g)").into_owned();
+    if let Some(parts) = JOINED_QUANTITY.captures(&word) {
+        return format!(
+            "{} {}",
+            &word[..parts.get_match().end() - 2],
+            normalize_word(&parts[2], false)
+        );
+    }
     let Some(parts) = MISREAD_QUANTITY.captures(&word) else {
         return word;
     };
