@@ -2,7 +2,13 @@ import { toLocalDate, type Timestamp } from '@/shared/utils/dates';
 import { formatDate } from '@/shared/utils/formatDate';
 
 import type { Access } from '../application/useAccess';
-import { getRemainingCount, USAGE_NOUNS, type MeteredFeature, type Usage } from '../domain/usage';
+import {
+  FAIR_USE_LIMITS,
+  getRemainingCount,
+  USAGE_NOUNS,
+  type MeteredFeature,
+  type Usage,
+} from '../domain/usage';
 
 export function formatTimestampDate(timestamp: Timestamp): string {
   return formatDate(toLocalDate(new Date(timestamp)), 'medium');
@@ -26,3 +32,15 @@ export function formatAccessSummary({ status, entitlement }: Access): string {
   if (entitlement.willRenew === null) return `Active until ${date}`;
   return entitlement.willRenew ? `Renews on ${date}` : `Ends on ${date}`;
 }
+
+export const FAIR_USE_TEXT = `${FAIR_USE_LIMITS.scans} scans and ${FAIR_USE_LIMITS.asks} questions in any 7 days`;
+
+export const BILLING_MESSAGES = {
+  pending: 'Purchase pending. Full Access starts as soon as the payment is approved.',
+  unverified:
+    'The store has your purchase, but we couldn’t confirm it yet. You won’t be charged twice.',
+  purchaseCancelled: 'Purchase cancelled. You haven’t been charged.',
+  purchaseFailed: 'The purchase didn’t go through. Check your payment method and try again.',
+  restoreFailed: 'Couldn’t restore purchases. Check your connection and try again.',
+  notFound: 'No active subscription was found for this store account.',
+};
