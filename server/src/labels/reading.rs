@@ -1,3 +1,5 @@
+use serde::Deserialize;
+
 use crate::foods::food::BaseUnit;
 
 /// Labels round energy to 10 kcal and each macronutrient to 1 g.
@@ -18,7 +20,8 @@ pub struct ServingSize {
     pub unit: BaseUnit,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq)]
+#[derive(Clone, Copy, Debug, PartialEq, Deserialize)]
+#[serde(rename_all = "camelCase")]
 pub struct Nutrients {
     pub kcal: f64,
     pub protein_g: f64,
@@ -54,7 +57,7 @@ impl Nutrients {
 
 impl LabelReading {
     /// Returns whether the values agree with each other and fit in the amount of food.
-    pub(super) fn is_plausible(&self) -> bool {
+    pub fn is_plausible(&self) -> bool {
         let nutrients = &self.nutrients;
         let food_amount = match self.basis {
             Basis::Per100(_) => Some(100.0),
