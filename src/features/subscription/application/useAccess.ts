@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApiSession } from './useApiSession';
@@ -9,7 +10,12 @@ const MINUTE_MS = 60_000;
 
 function subscribeToMinutes(onChange: () => void): () => void {
   const timer = setInterval(onChange, MINUTE_MS);
-  return () => clearInterval(timer);
+  // Timers do not run in the background.
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
 }
 
 /** Lets a limit reset, or a cached entitlement expire, while its screen is open. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/features/preferences/infrastructure/settingsQueries';
 import { advanceTime, pressButton, pressControl } from '@dev/testing/renderApp';
@@ -34,4 +34,25 @@ test('turning AI on returns to the tab that asked for it', async () => {
 
   expect(await journal.runQuery(readSettings)).toMatchObject({ aiEnabled: true });
   expect(screen.getByRole('tab', { name: 'Describe, AI' })).toBeSelected();
+});
+
+test('the Settings switch shows what is sent before AI turns on', async () => {
+  const { journal } = await renderSubscriberApp({ isAiEnabled: false });
+  await pressControl('tab', 'Settings');
+
+  fireEvent(screen.getByRole('switch', { name: 'AI features' }), 'valueChange', true);
+  await advanceTime();
+
+  expect(screen.getByText('What is sent when you use them')).toBeVisible();
+  expect(await journal.runQuery(readSettings)).toMatchObject({ aiEnabled: false });
+});
+
+test('the Settings switch turns AI off at once', async () => {
+  const { journal } = await renderSubscriberApp();
+  await pressControl('tab', 'Settings');
+
+  fireEvent(screen.getByRole('switch', { name: 'AI features' }), 'valueChange', false);
+  await advanceTime();
+
+  expect(await journal.runQuery(readSettings)).toMatchObject({ aiEnabled: false });
 });

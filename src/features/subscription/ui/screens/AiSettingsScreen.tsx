@@ -6,7 +6,6 @@ import { Header } from '@/shared/ui/Header';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen, ScrollBody } from '@/shared/ui/Screen';
-import { showToast } from '@/shared/ui/Toast';
 
 import { useAccess } from '../../application/useAccess';
 import { AiSwitchRow } from '../components/AiFeaturesRow';
@@ -29,7 +28,7 @@ function DisclosureCard() {
       <ListRow
         icon="shield-check-outline"
         title="None of it is kept"
-        subtitle="Platenote’s server has its AI model read it, answers and stores only a count. The rest of your journal is never sent."
+        subtitle="An AI model on Platenote’s server reads it and answers. Only a count is stored, and the rest of your journal is never sent."
       />
     </ListCard>
   );
@@ -42,15 +41,7 @@ export function AiSettingsScreen() {
   const { mutate: updateSettings, isPending } = useUpdateSettings();
 
   const enableAndReturn = () =>
-    updateSettings(
-      { aiEnabled: true },
-      {
-        onSuccess: () => {
-          showToast('AI features are on');
-          navigation.goBack();
-        },
-      },
-    );
+    updateSettings({ aiEnabled: true }, { onSuccess: () => navigation.goBack() });
 
   return (
     <Screen>

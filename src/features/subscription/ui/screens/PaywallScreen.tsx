@@ -115,9 +115,7 @@ export function PaywallScreen() {
           <Text variant="caption" color="textSecondary" className="px-2 text-center">
             Up to {FAIR_USE_TEXT}. Needs internet. Estimates can be wrong.
           </Text>
-          <Notice icon="shield-check-outline">
-            Your journal stays yours and free to use, with or without it.
-          </Notice>
+          <Notice icon="shield-check-outline">Your journal stays free, with or without it.</Notice>
         </View>
         {!isFooterFixed && footer}
       </ScrollView>
