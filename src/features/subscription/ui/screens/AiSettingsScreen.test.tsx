@@ -40,7 +40,7 @@ test('the Settings switch shows what is sent before AI turns on', async () => {
   const { journal } = await renderSubscriberApp({ isAiEnabled: false });
   await pressControl('tab', 'Settings');
 
-  fireEvent(screen.getByRole('switch', { name: 'AI features' }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('AI features'), 'valueChange', true);
   await advanceTime();
 
   expect(screen.getByText('What is sent when you use them')).toBeVisible();
@@ -51,7 +51,7 @@ test('the Settings switch turns AI off at once', async () => {
   const { journal } = await renderSubscriberApp();
   await pressControl('tab', 'Settings');
 
-  fireEvent(screen.getByRole('switch', { name: 'AI features' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('AI features'), 'valueChange', false);
   await advanceTime();
 
   expect(await journal.runQuery(readSettings)).toMatchObject({ aiEnabled: false });
