@@ -1,18 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { useJournalQuery } from '@/shared/database/journalHooks';
+import { useJournalMutation, useJournalQuery } from '@/shared/database/journalHooks';
 import { targetVersions } from '@/shared/database/schema';
-import type { LocalDate } from '@/shared/utils/dates';
+import { getToday, type LocalDate } from '@/shared/utils/dates';
 
 import { targetsFormSchema, toTargetsFormValues, type Targets } from '../domain/targets';
-import { readTargets } from '../infrastructure/targetQueries';
+import { readTargets, saveTargets } from '../infrastructure/targetQueries';
 
 export function useTargets(date: LocalDate) {
   return useJournalQuery({
     queryKey: ['targets', date],
     tables: [targetVersions],
     queryFn: (database) => readTargets(database, date),
+  });
+}
+
+/** The new targets take effect today, and earlier days keep theirs. */
+export function useSaveTargets() {
+  return useJournalMutation({
+    tables: [targetVersions],
+    mutationFn: (database, targets: Targets) => saveTargets(database, getToday(), targets),
   });
 }
 
