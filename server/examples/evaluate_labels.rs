@@ -109,7 +109,7 @@ fn print_summary(outcomes: &[Outcome], mut durations: Vec<Duration>) {
     println!("{} photos: {}", outcomes.len(), counts.iter().join(", "));
     durations.sort();
     println!(
-        "median {:.0?}, mean {:.0?}, maximum {:.0?}",
+        "median {:.2?}, mean {:.2?}, maximum {:.2?}",
         durations[durations.len() / 2],
         durations.iter().sum::<Duration>() / durations.len() as u32,
         durations[durations.len() - 1],
@@ -136,7 +136,7 @@ async fn main() -> anyhow::Result<()> {
         let duration = start.elapsed();
         let outcome = score_reading(reading.as_ref(), &expected);
         println!(
-            "{}\t{outcome:?}\t{duration:.0?}\t{reading:?}",
+            "{}\t{outcome:?}\t{duration:.2?}\t{reading:?}",
             expected.file
         );
         outcomes.push(outcome);
