@@ -29,7 +29,10 @@ static FOOD_GROUP: LazyLock<Regex> = LazyLock::new(|| {
         .expect("the pattern is valid")
 });
 
-/// Decodes HTML entities, normalizes whitespace and capitals, and limits the length.
+static HTML_TAG: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new("</?[a-z]+ ?/?>").expect("the pattern is valid"));
+
+/// Removes HTML, normalizes whitespace and capitals, and limits the length.
 /// Returns `None` if the text has no letter or digit.
 pub fn clean_name(text: &str) -> Option<String> {
     // Open Food Facts has entities that were encoded repeatedly, such as `&amp;amp;quot;`.
@@ -39,7 +42,8 @@ pub fn clean_name(text: &str) -> Option<String> {
     {
         text = decoded_text;
     }
-    let name = text
+    let name = HTML_TAG
+        .replace_all(&text, " ")
         .split(|character: char| character.is_whitespace() || character.is_control())
         .filter(|word| !word.is_empty())
         .map(recase_word)
@@ -116,6 +120,11 @@ mod tests {
         let name = clean_name("salt &amp; vinegar &amp;quot;thins&amp;quot;");
 
         assert_eq!(name.unwrap(), "Salt & vinegar \"thins\"");
+    }
+
+    #[test]
+    fn removes_html_tags() {
+        assert_eq!(clean_name("<b>Rye</b><br/>bread").unwrap(), "Rye bread");
     }
 
     #[test]

@@ -29,7 +29,7 @@ pub struct FoodMatch {
 }
 
 /// Returns up to `limit` foods for text that is being typed, best match first. If no food matches
-/// every word, the foods that match all words but one are returned.
+/// every word of a short text, the foods that match all words but one are returned.
 pub async fn search_foods(pool: &PgPool, text: &str, limit: i64) -> sqlx::Result<Vec<Food>> {
     let matches = find_matches(pool, text, limit, SearchMode::Incremental).await?;
     Ok(matches.into_iter().map(|item| item.food).collect())

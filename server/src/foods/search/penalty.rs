@@ -13,6 +13,7 @@ use crate::foods::{food::FoodSource, terms::extract_terms};
 
 // For a typed word that the food's name lacks.
 const MISSING_CLAUSE_PENALTY: f64 = 5.0;
+const CORRECTION_PENALTY: f64 = 0.2;
 const MISSING_OPTIONAL_CLAUSE_PENALTY: f64 = 1.5;
 const ALIAS_MATCH_PENALTY: f64 = 2.0;
 
@@ -41,8 +42,9 @@ const LEADING_CATEGORY_TERMS: &[&str] = &[
     "melon", "nut", "pepper", "pork", "potato", "seed", "soft", "squash",
 ];
 /// Groups that people leave out at the end of a name: `Feta cheese`, `Pistachio nuts`.
-const TRAILING_CATEGORY_TERMS: &[&str] =
-    &["bean", "candi", "cheese", "lettuce", "melon", "nut", "seed"];
+const TRAILING_CATEGORY_TERMS: &[&str] = &[
+    "bean", "breast", "candi", "cheese", "fillet", "lettuce", "melon", "nut", "seed",
+];
 /// Leading groups that also name dishes: `Bread, rye`, `Bread, zucchini`.
 const DISH_CATEGORY_TERMS: &[&str] = &["bread", "cereal", "soup", "tea"];
 /// These describe the form that people mean when they name none.
@@ -160,7 +162,8 @@ impl<'a> AnalyzedCandidate<'a> {
                 query_match.alias_match_count += usize::from(alternative.is_some());
             }
             query_match.penalty += match alternative {
-                Some(alternative) => alternative.penalty,
+                Some(item) if item.is_correction => item.penalty + CORRECTION_PENALTY,
+                Some(item) => item.penalty,
                 None if clause.is_optional => MISSING_OPTIONAL_CLAUSE_PENALTY,
                 None => MISSING_CLAUSE_PENALTY,
             };
