@@ -5,10 +5,9 @@ import { useJournalQuery } from '@/shared/database/journalHooks';
 import { mealEntries, reflections } from '@/shared/database/schema';
 import { useDebouncedValue } from '@/shared/utils/useDebouncedValue';
 
-import type { SearchScope } from '../domain/searchResult';
+import { SEARCH_PAGE_SIZE, type SearchScope } from '../domain/searchResult';
 import { searchJournal } from '../infrastructure/searchQueries';
 
-export const SEARCH_PAGE_SIZE = 50;
 const DEBOUNCE_DELAY_MS = 150;
 
 export function useJournalSearch(typedText: string, scope: SearchScope) {

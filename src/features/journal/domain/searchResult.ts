@@ -2,6 +2,8 @@ import type { MealSlot } from '@/features/meals/domain/meal';
 import type { Reflection } from '@/features/reflections/domain/reflection';
 import type { LocalDate } from '@/shared/utils/dates';
 
+export const SEARCH_PAGE_SIZE = 50;
+
 export type SearchScope = 'all' | 'meals' | 'reflections';
 
 export interface MealResult {

@@ -1,49 +1,53 @@
 export const MAX_SEARCH_LENGTH = 100;
 const MAX_TERM_COUNT = 8;
-/** Whitespace and punctuation, which includes every metacharacter of LIKE, GLOB and RegExp. */
-const SEPARATOR_PATTERN = /[\s\0!-/:-@[-`{-~‘’“”]+/;
-/** Latin-1 Supplement and Latin Extended-A. */
-const ACCENTED_LETTERS = Array.from({ length: 0xc0 }, (_, index) =>
-  String.fromCharCode(0xc0 + index),
-);
+/** Whitespace and punctuation, which includes every RegExp metacharacter. */
+const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~‘’“”]+/;
+/** The inclusive code point ranges of accented Latin letters. */
+const ACCENTED_RANGES = [
+  [0xc0, 0x24f],
+  [0x1e00, 0x1eff],
+] as const;
 const EXCERPT_CONTEXT_LENGTH = 30;
 
-export interface SearchTerm {
-  /** Lower case, with the accents of Latin letters removed. */
-  foldedText: string;
-  /** One character class per character, matching its cases and accents. Valid in GLOB and RegExp. */
-  pattern: string;
+/** Matches one word of the search text, ignoring case and the accents of Latin letters. */
+export type SearchTerm = RegExp;
+
+function getBaseLetter(character: string): string {
+  const [baseLetter = ''] = character.normalize('NFD').toLowerCase();
+  return baseLetter;
 }
 
-function foldCharacter(character: string): string {
-  const [baseLetter = ''] = character.normalize('NFD').toLowerCase();
-  return /[a-z]/.test(baseLetter) ? baseLetter : character.toLowerCase();
+function groupAccentedLetters(): Map<string, string> {
+  const lettersByBase = new Map<string, string>();
+  for (const [first, last] of ACCENTED_RANGES) {
+    for (let codePoint = first; codePoint <= last; codePoint++) {
+      const letter = String.fromCodePoint(codePoint);
+      const baseLetter = getBaseLetter(letter);
+      lettersByBase.set(baseLetter, (lettersByBase.get(baseLetter) ?? baseLetter) + letter);
+    }
+  }
+  return lettersByBase;
 }
+
+let accentedLettersByBase: Map<string, string> | undefined;
 
 function createCharacterClass(character: string): string {
-  const folded = foldCharacter(character);
-  const accented = ACCENTED_LETTERS.filter((letter) => foldCharacter(letter) === folded);
-  const cases = [folded, folded.toUpperCase(), character.toLowerCase(), character.toUpperCase()];
-  // The upper case of `ß` is two characters, which a class cannot match.
-  const variants = new Set([character, ...cases.filter((text) => text.length === 1), ...accented]);
-  return `[${[...variants].join('')}]`;
+  accentedLettersByBase ??= groupAccentedLetters();
+  return `[${accentedLettersByBase.get(getBaseLetter(character)) ?? character}]`;
 }
 
-/** Returns the longest term first, since it is usually the most selective. */
+/** Returns the longest term first, so that highlighting prefers the longest match. */
 export function parseSearchTerms(text: string): SearchTerm[] {
   return [...new Set(text.normalize('NFC').split(SEPARATOR_PATTERN))]
     .filter(Boolean)
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_TERM_COUNT)
-    .map((word) => ({
-      foldedText: [...word].map(foldCharacter).join(''),
-      pattern: [...word].map(createCharacterClass).join(''),
-    }));
+    .map((word) => new RegExp([...word].map(createCharacterClass).join(''), 'iu'));
 }
 
 /** Splits `text` so that the elements at odd indexes are matches. `terms` must not be empty. */
 export function splitAtMatches(text: string, terms: SearchTerm[]): string[] {
-  return text.split(new RegExp(`(${terms.map(({ pattern }) => pattern).join('|')})`, 'u'));
+  return text.split(new RegExp(`(${terms.map((term) => term.source).join('|')})`, 'iu'));
 }
 
 /** `text` on one line, starting at a word shortly before its first match. */

@@ -1,6 +1,8 @@
 import { createFoodItem } from '@/features/meals/domain/foodItem';
 import { saveMeal } from '@/features/meals/infrastructure/mealQueries';
 import { saveReflection } from '@/features/reflections/infrastructure/reflectionQueries';
+import type { JournalDatabase } from '@/shared/database/journalDatabase';
+import { loadSampleJournal } from '@dev/sample-data/loadSampleJournal';
 import { createTestMeal } from '@dev/testing/createTestMeal';
 import { createTestJournal } from '@dev/testing/sqlJsConnection';
 
@@ -33,7 +35,7 @@ test.each([
   ['a brand typed with a straight apostrophe', "ben's", ['2027-01-02']],
   ['an accented name typed without accents', 'creme brulee', ['2027-01-03']],
   ['an accented name typed in upper case', 'CRÈME', ['2027-01-03']],
-  ['a Vietnamese name typed as it was logged', 'phở', ['2027-01-07']],
+  ['a Vietnamese name typed without accents', 'pho', ['2027-01-07']],
   ['a Cyrillic name in another case', 'борщ', ['2027-01-04']],
   ['one CJK character', '寿', ['2027-01-04']],
   ['a name with ß', 'weiß', ['2027-01-04']],
@@ -60,4 +62,32 @@ test.each([
 
 test('the limit keeps the newest results of both kinds', async () => {
   expect(await searchDates('soup', { limit: 1 })).toEqual(['2027-01-05']);
+});
+
+describe('in a journal of four years', () => {
+  let journal: JournalDatabase;
+
+  beforeAll(async () => {
+    journal = await createTestJournal();
+    await journal.runTransaction(async (database) => {
+      await loadSampleJournal(database, { dayCount: 1461, now: new Date('2027-01-10T09:30') });
+      await saveReflection(database, { date: '2020-01-01', text: 'First pizza', mood: null });
+    });
+  });
+
+  test('a letter that most items contain finds the newest meal', async () => {
+    const { results } = await journal.runQuery((database) =>
+      searchJournal(database, { text: 'e', scope: 'meals', limit: 1 }),
+    );
+
+    expect(results).toMatchObject([{ date: '2027-01-10', slot: 'breakfast' }]);
+  });
+
+  test('finds the oldest reflection', async () => {
+    const { results } = await journal.runQuery((database) =>
+      searchJournal(database, { text: 'pizza', scope: 'all', limit: 50 }),
+    );
+
+    expect(results).toMatchObject([{ date: '2020-01-01' }]);
+  });
 });

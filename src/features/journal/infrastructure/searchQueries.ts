@@ -1,5 +1,4 @@
-import { and, desc, eq, exists, inArray, or, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, count, desc, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { REFLECTION_COLUMNS } from '@/features/reflections/infrastructure/reflectionQueries';
 import type { Database } from '@/shared/database/journalDatabase';
@@ -13,10 +12,44 @@ import type {
 } from '../domain/searchResult';
 import { parseSearchTerms, type SearchTerm } from '../domain/searchTerms';
 
-/** LIKE folds only ASCII case, so values with other characters use the slower GLOB pattern. */
-function matchTerm(column: SQLiteColumn, { foldedText, pattern }: SearchTerm): SQL {
-  return sql`(${column} like ${`%${foldedText}%`}
-    or (length(${column}) < octet_length(${column}) and ${column} glob ${`*${pattern}*`}))`;
+/** Above this many matching items, reading meals newest first reaches the limit sooner. */
+const MAX_CANDIDATE_ITEM_COUNT = 3000;
+const REFLECTION_BATCH_SIZE = 500;
+
+/**
+ * For each term, the distinct foods that match it, as a JSON array of `[name, brand]`, rarest term
+ * first. Matching runs in JavaScript because SQLite folds neither accents nor non-ASCII case.
+ */
+async function findFoodsByTerm(database: Database, terms: SearchTerm[]) {
+  const { name, brand } = foodItems;
+  const foods = await database
+    .select({ name, brand, itemCount: count() })
+    .from(foodItems)
+    .groupBy(name, brand);
+  return terms
+    .map((term) => foods.filter((food) => term.test(`${food.name} ${food.brand ?? ''}`)))
+    .map((matches) => ({
+      foodsJson: JSON.stringify(matches.map((food) => [food.name, food.brand])),
+      itemCount: matches.reduce((sum, food) => sum + food.itemCount, 0),
+    }))
+    .sort((first, second) => first.itemCount - second.itemCount);
+}
+
+/** Looks up the meals through the index on food names. */
+function selectMealsByFoods(foodsJson: string): SQL {
+  const { mealEntryId, name, brand } = foodItems;
+  return sql`${mealEntries.id} in (
+    select ${mealEntryId} from json_each(${foodsJson}) cross join ${foodItems}
+    where ${name} = value ->> 0 and ${brand} is value ->> 1)`;
+}
+
+/** Checks the items of each candidate meal. The unary plus excludes the index on food names. */
+function filterMealsByFoods(foodsJson: string): SQL {
+  const { mealEntryId, name, brand } = foodItems;
+  return sql`exists (
+    select 1 from ${foodItems} where ${mealEntryId} = ${mealEntries.id}
+    and (+${name}, ifnull(${brand}, '')) in (
+      select value ->> 0, ifnull(value ->> 1, '') from json_each(${foodsJson})))`;
 }
 
 async function searchMeals(
@@ -24,16 +57,14 @@ async function searchMeals(
   terms: SearchTerm[],
   limit: number,
 ): Promise<MealResult[]> {
-  const { id, date, time, slot } = mealEntries;
   const { mealEntryId, name, brand, kcal } = foodItems;
-  // The first term selects candidates in one table scan. The others check only those candidates.
-  const conditions = terms.map((term, index) => {
-    const isMatch = or(matchTerm(name, term), matchTerm(brand, term));
-    const mealIds = database.select({ mealEntryId }).from(foodItems);
-    return index === 0
-      ? inArray(id, mealIds.where(isMatch))
-      : exists(mealIds.where(and(eq(mealEntryId, id), isMatch)));
-  });
+  const { id, date, time, slot } = mealEntries;
+  const conditions = (await findFoodsByTerm(database, terms)).map(
+    ({ foodsJson, itemCount }, index) =>
+      index === 0 && itemCount <= MAX_CANDIDATE_ITEM_COUNT
+        ? selectMealsByFoods(foodsJson)
+        : filterMealsByFoods(foodsJson),
+  );
   const meals = await database
     .select({ id, date, slot })
     .from(mealEntries)
@@ -58,14 +89,21 @@ async function searchReflections(
   terms: SearchTerm[],
   limit: number,
 ): Promise<ReflectionResult[]> {
-  const { id, date, text, mood } = reflections;
-  const rows = await database
-    .select({ id, ...REFLECTION_COLUMNS })
-    .from(reflections)
-    .where(and(...terms.map((term) => or(matchTerm(text, term), matchTerm(mood, term)))))
-    .orderBy(desc(date))
-    .limit(limit);
-  return rows.map((row) => ({ kind: 'reflection', ...row }));
+  const results: ReflectionResult[] = [];
+  for (let offset = 0; results.length < limit; offset += REFLECTION_BATCH_SIZE) {
+    const rows = await database
+      .select({ id: reflections.id, ...REFLECTION_COLUMNS })
+      .from(reflections)
+      .orderBy(desc(reflections.date))
+      .limit(REFLECTION_BATCH_SIZE)
+      .offset(offset);
+    for (const row of rows) {
+      const isMatch = terms.every((term) => term.test(row.text) || term.test(row.mood ?? ''));
+      if (isMatch) results.push({ kind: 'reflection', ...row });
+    }
+    if (rows.length < REFLECTION_BATCH_SIZE) break;
+  }
+  return results;
 }
 
 export interface SearchRequest {
