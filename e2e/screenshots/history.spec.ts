@@ -1,4 +1,11 @@
-import { completeOnboarding, fillFields, getText, tapButton, tapTab } from '../support/actions';
+import {
+  completeOnboarding,
+  fillFields,
+  getButton,
+  getText,
+  tapButton,
+  tapTab,
+} from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { loadSampleJournal } from '../support/sampleJournal';
 import { test } from '../support/test';
@@ -15,7 +22,7 @@ test('journal and search', async ({ page }) => {
   await captureScreen(page, 'journal');
   await tapButton(page, 'Previous month');
   await captureScreen(page, 'journal-past-month');
-  await getText(page, 'Tuesday 29 December 2026').scrollIntoViewIfNeeded();
+  await getText(page, 'Tuesday 29').scrollIntoViewIfNeeded();
   await captureScreen(page, 'journal-days');
   await tapButton(page, 'Search the journal');
   await captureScreen(page, 'journal-search-empty');
@@ -43,7 +50,7 @@ test('reflection', async ({ page }) => {
   await page.getByRole('radio', { name: 'Calm' }).click();
   await captureScreen(page, 'reflection');
   await tapButton(page, 'Done');
-  await getText(page, 'Calm').scrollIntoViewIfNeeded();
+  await getButton(page, /^Reflection Calm/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'reflection-card');
 });
 

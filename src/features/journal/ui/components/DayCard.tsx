@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
 import { MacroTiles } from '@/features/meals/ui/components/MacroTiles';
@@ -8,7 +9,7 @@ import { PressableCard } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Quantity } from '@/shared/ui/Quantity';
 import { Text } from '@/shared/ui/Text';
-import { formatDate } from '@/shared/utils/formatDate';
+import { parseLocalDate } from '@/shared/utils/dates';
 import { formatNumber } from '@/shared/utils/formatNumber';
 
 import { formatDayDetails, type JournalDay } from '../../domain/journalDay';
@@ -35,7 +36,7 @@ export function DayCard({ day, onPress }: { day: JournalDay; onPress: () => void
         <View className="flex-row items-center gap-1">
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="label" weight="semibold">
-              {formatDate(date, 'long')}
+              {format(parseLocalDate(date), 'EEEE d')}
             </Text>
             {totals && <Quantity value={formatNumber(totals.kcal)} unit="kcal" />}
           </View>

@@ -43,7 +43,7 @@ export function HeaderFigures({ summary: { averages, weightChange } }: { summary
   };
   return (
     <TileRow>
-      <HeaderFigure title="Daily average" detail="No meals logged" {...averageFigure} />
+      <HeaderFigure title="Daily average" detail="Needs a meal" {...averageFigure} />
       <HeaderFigure title="Weight change" detail="Needs 2 entries" {...weightFigure} />
     </TileRow>
   );

@@ -93,7 +93,7 @@ export function NoMealsCard({ days }: { days: WeekDay[] }) {
     <Card className="p-4">
       <StateView
         icon="chart-bar"
-        title="No meals this week"
+        title="No meals logged"
         message="Averages appear once a day has a meal."
       >
         <Button

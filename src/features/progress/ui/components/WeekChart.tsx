@@ -11,9 +11,8 @@ import { parseLocalDate, type LocalDate } from '@/shared/utils/dates';
 import { formatDate } from '@/shared/utils/formatDate';
 import { formatNumber } from '@/shared/utils/formatNumber';
 
-const PLOT_HEIGHT = 116;
-/** BarChart draws its plot this far below its own top edge. */
-const PLOT_TOP = 10;
+const PLOT_HEIGHT = 120;
+const PLOT_TOP = 4;
 const BAR_WIDTH_FRACTION = 0.62;
 /** A hexadecimal alpha suffix for a colour token. */
 const FADED_ALPHA = '59';
@@ -50,27 +49,30 @@ function Plot({ label, color, days, width }: Omit<WeekChartProps, 'unit'> & { wi
     .join('');
   return (
     <View accessible role="figure" aria-label={label} className="flex-1 overflow-hidden">
-      <BarChart
-        data={days.map(({ value, isFaded }) => ({
-          value: value ?? 0,
-          frontColor: colors[color] + (isFaded ? FADED_ALPHA : ''),
-        }))}
-        width={width}
-        height={PLOT_HEIGHT}
-        maxValue={maxValue}
-        barWidth={columnWidth - spacing}
-        barBorderRadius={8}
-        spacing={spacing}
-        initialSpacing={spacing / 2}
-        endSpacing={0}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        yAxisExtraHeight={0}
-        xAxisThickness={0}
-        hideAxesAndRules
-        disablePress
-        disableScroll
-      />
+      {/* Padding replaces `initialSpacing`, which BarChart sets on two nested views. */}
+      <View style={{ paddingTop: PLOT_TOP, paddingLeft: spacing / 2 }}>
+        <BarChart
+          data={days.map(({ value, isFaded }) => ({
+            value: value ?? 0,
+            frontColor: colors[color] + (isFaded ? FADED_ALPHA : ''),
+          }))}
+          width={width}
+          height={PLOT_HEIGHT}
+          maxValue={maxValue}
+          barWidth={columnWidth - spacing}
+          barBorderRadius={8}
+          spacing={spacing}
+          initialSpacing={0}
+          endSpacing={0}
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          yAxisExtraHeight={0}
+          xAxisThickness={0}
+          hideAxesAndRules
+          disablePress
+          disableScroll
+        />
+      </View>
       <Svg width={width} height={PLOT_TOP + PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
         <Path
           d={targetPath}

@@ -16,9 +16,11 @@ const DATA_SHARING_SUMMARY = `Your journal stays on this phone, with no account 
 
 **With Full Access,** a random install ID and your store receipt confirm your subscription.
 
-**With AI features on,** the photos, descriptions and questions that you submit are sent to be answered. Our server does not keep them.
+**With AI features on,** the photos, descriptions and questions that you submit are sent to be answered, with today’s totals only if you attach them. Our server does not keep them. An answer that you report is emailed to us.
 
-**Backups and CSV exports** go only where you send them.`;
+**Backups and CSV exports** go only where you send them.
+
+**On Android,** the barcode scanner sends Google its own diagnostics. The privacy policy lists them.`;
 
 const FOOD_DATA_CREDITS = `[FoodData Central](https://fdc.nal.usda.gov), from the U.S. Department of Agriculture, is in the public domain.
 

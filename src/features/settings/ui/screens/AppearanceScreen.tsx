@@ -33,7 +33,7 @@ export function AppearanceScreen() {
           icon="water-outline"
           accent="cyan"
           title="Glass size"
-          subtitle="The water that each tap of + adds"
+          subtitle="What one tap of + adds"
         >
           <GlassSizePicker />
         </SettingCard>
