@@ -1,7 +1,7 @@
 //! Food search: expand the words, fetch a bounded set of candidates, and rank them.
 
 mod candidates;
-mod name_analysis;
+pub mod name_analysis;
 mod penalty;
 mod query;
 mod ranking;

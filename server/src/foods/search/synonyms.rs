@@ -62,6 +62,7 @@ const SYNONYM_PAIRS: &[(&str, &str)] = &[
     ("ice lolly", "popsicle"),
     ("icing sugar", "powdered sugar"),
     ("jacket potato", "baked potato"),
+    ("lager", "beer"),
     ("lasagne", "lasagna"),
     ("linseed", "flax seed"),
     ("liquorice", "licorice"),
