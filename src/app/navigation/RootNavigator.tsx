@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
 import { AddFoodScreen } from '@/features/add-food/ui/screens/AddFoodScreen';
+import { AddSavedMealFoodScreen } from '@/features/add-food/ui/screens/AddSavedMealFoodScreen';
 import { AskScreen } from '@/features/ask/ui/screens/AskScreen';
 import { BackupScreen } from '@/features/backup/ui/screens/BackupScreen';
 import { CreateBackupScreen } from '@/features/backup/ui/screens/CreateBackupScreen';
@@ -13,9 +14,11 @@ import { FastingScreen } from '@/features/fasting/ui/screens/FastingScreen';
 import { JournalSearchScreen } from '@/features/journal/ui/screens/JournalSearchScreen';
 import { ReviewScreen } from '@/features/meal-editor/ui/screens/ReviewScreen';
 import { useMealDraftStore } from '@/features/meals/application/mealDraftStore';
+import { useSavedMealDraftStore } from '@/features/meals/application/savedMealDraftStore';
 import { OnboardingScreen } from '@/features/onboarding/ui/screens/OnboardingScreen';
 import { ReflectionScreen } from '@/features/reflections/ui/screens/ReflectionScreen';
 import { RemindersScreen } from '@/features/reminders/ui/screens/RemindersScreen';
+import { SavedMealEditorScreen } from '@/features/saved-meals/ui/screens/SavedMealEditorScreen';
 import { AboutScreen } from '@/features/settings/ui/screens/AboutScreen';
 import { AppearanceScreen } from '@/features/settings/ui/screens/AppearanceScreen';
 import { TargetsScreen } from '@/features/settings/ui/screens/TargetsScreen';
@@ -34,13 +37,17 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const FROM_BOTTOM = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
 
-/** Reopens a meal that was unsaved when the system killed the app. */
+/** Reopens the drafts that were unsaved when the system killed the app. */
 function getInitialState() {
   const { draft, isDirty } = useMealDraftStore.getState();
-  if (!isDirty) return undefined;
-  const route =
+  const mealRoute =
     draft.items.length > 0 ? { name: 'Review' } : { name: 'AddFood', params: { tab: 'manual' } };
-  return { index: 1, routes: [{ name: 'Tabs' }, route] };
+  const routes = [
+    ...(isDirty ? [mealRoute] : []),
+    ...(useSavedMealDraftStore.getState().isDirty ? [{ name: 'SavedMealEditor' }] : []),
+  ];
+  if (routes.length === 0) return undefined;
+  return { index: routes.length, routes: [{ name: 'Tabs' }, ...routes] };
 }
 
 export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }) {
@@ -57,6 +64,12 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }) {
             <Stack.Screen name="Day" component={DayScreen} />
             <Stack.Screen name="AddFood" component={AddFoodScreen} options={FROM_BOTTOM} />
             <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="SavedMealEditor" component={SavedMealEditorScreen} />
+            <Stack.Screen
+              name="AddSavedMealFood"
+              component={AddSavedMealFoodScreen}
+              options={FROM_BOTTOM}
+            />
             <Stack.Screen name="Fasting" component={FastingScreen} />
             <Stack.Screen name="Weight" component={WeightScreen} />
             <Stack.Screen name="Reflection" component={ReflectionScreen} />

@@ -8,6 +8,12 @@ import type { LocalDate } from '../utils/dates';
 
 export type AddFoodTab = 'search' | 'barcode' | 'manual' | 'saved' | 'describe' | 'photo' | 'label';
 
+export interface AddFoodParams {
+  tab?: AddFoodTab;
+  /** The 14-digit key of an unmatched scan, for the Manual and Label tabs. */
+  barcode?: string;
+}
+
 export type TabRoutes = {
   Today: undefined;
   Journal: undefined;
@@ -19,9 +25,10 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Day: { date: LocalDate };
-  /** `barcode` is the 14-digit key of an unmatched scan, for the Manual and Label tabs. */
-  AddFood: { tab?: AddFoodTab; barcode?: string } | undefined;
+  AddFood: AddFoodParams | undefined;
   Review: undefined;
+  SavedMealEditor: undefined;
+  AddSavedMealFood: AddFoodParams | undefined;
   Fasting: undefined;
   Weight: undefined;
   Reflection: { date: LocalDate };

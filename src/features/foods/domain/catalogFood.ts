@@ -4,6 +4,8 @@ import { createUnitOptions, parsePortion } from '@/features/meals/domain/units';
 import type { ApiSchemas } from '@/shared/api/apiClient';
 import { truncateAtWord } from '@/shared/utils/truncateAtWord';
 
+import { toBarcodeKey } from './barcode';
+
 /** Nutrients are per 100 of `unit`. */
 export type CatalogFood = ApiSchemas['Food'];
 
@@ -20,7 +22,7 @@ export function toServingItem(food: CatalogFood): FoodItem {
     unit,
     gramsPerUnit: food.gramsPerUnit === null ? null : food.gramsPerUnit * baseAmount,
     unitOptions: createUnitOptions(food.unit, [food.serving, ...food.portions]),
-    barcode: food.barcode,
+    barcode: food.barcode && toBarcodeKey(food.barcode),
     externalId: food.id,
   });
 }

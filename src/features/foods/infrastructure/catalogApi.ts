@@ -16,3 +16,15 @@ export async function searchCatalog(
     }),
   );
 }
+
+/** Resolves to null when the catalog has no product with the 14-digit `barcode`. */
+export async function fetchCatalogProduct(
+  client: ApiClient,
+  barcode: string,
+): Promise<CatalogFood | null> {
+  const result = await client.GET('/foods/barcode/{ean}', {
+    params: { path: { ean: barcode } },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+  return result.response.status === 404 ? null : unwrapResponse(result);
+}

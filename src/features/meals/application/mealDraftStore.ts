@@ -1,69 +1,37 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-
 import { getToday } from '@/shared/utils/dates';
 
-import { createDraftItem, type DraftItem } from '../domain/draftItem';
+import { createDraftStore, type DraftEditor } from './draftStore';
+import { useSavedMealDraftStore } from './savedMealDraftStore';
 import type { FoodItem } from '../domain/foodItem';
 import type { MealSource } from '../domain/meal';
-import { createMealDraft, type MealDraft } from '../domain/mealDraft';
+import { createMealDraft } from '../domain/mealDraft';
 
-interface MealDraftState {
-  /** Stays in memory after a save, so that a closing screen can still render it. */
-  draft: MealDraft;
-  /** True while the draft has unsaved changes. Only a dirty draft is persisted. */
-  isDirty: boolean;
-}
-
-export const useMealDraftStore = create<MealDraftState>()(
-  persist(
-    (): MealDraftState => ({
-      draft: createMealDraft('', { date: getToday() }, new Date()),
-      isDirty: false,
-    }),
-    {
-      name: 'mealDraft',
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
-      partialize: (state) => (state.isDirty ? state : {}),
-      skipHydration: true,
-    },
-  ),
+const mealDraft = createDraftStore(
+  'mealDraft',
+  createMealDraft('', { date: getToday() }, new Date()),
 );
 
+export const {
+  store: useMealDraftStore,
+  startDraft,
+  closeDraft,
+  updateDraft,
+  updateItem: updateDraftItem,
+  removeItem: removeDraftItem,
+} = mealDraft;
+
+/** The first items of a draft determine the meal's `source`. Returns the keys of the new items. */
+export function addDraftItems(items: FoodItem[], source: MealSource): string[] {
+  if (useMealDraftStore.getState().draft.items.length === 0) updateDraft({ source });
+  return mealDraft.addItems(items, source);
+}
+
+export const mealDraftEditor: DraftEditor = { ...mealDraft, addItems: addDraftItems };
+
+/** Loads the meal and the saved meal that were unsaved when the app last stopped. */
 export async function restoreMealDraft(): Promise<void> {
-  await useMealDraftStore.persist.rehydrate();
-}
-
-export function startDraft(draft: MealDraft): void {
-  useMealDraftStore.setState({ draft, isDirty: false });
-}
-
-export function closeDraft(): void {
-  useMealDraftStore.setState({ isDirty: false });
-}
-
-export function updateDraft(changes: Partial<MealDraft>): void {
-  useMealDraftStore.setState(({ draft }) => ({ draft: { ...draft, ...changes }, isDirty: true }));
-}
-
-/** The first items of a draft determine the meal's `source`. */
-export function addDraftItems(items: FoodItem[], source: MealSource): void {
-  const { draft } = useMealDraftStore.getState();
-  updateDraft({
-    items: [...draft.items, ...items.map((item) => createDraftItem(randomUUID(), item))],
-    source: draft.items.length === 0 ? source : draft.source,
-  });
-}
-
-export function updateDraftItem(updatedItem: DraftItem): void {
-  const { items } = useMealDraftStore.getState().draft;
-  updateDraft({ items: items.map((item) => (item.key === updatedItem.key ? updatedItem : item)) });
-}
-
-export function removeDraftItem(key: string): void {
-  const { items } = useMealDraftStore.getState().draft;
-  updateDraft({ items: items.filter((item) => item.key !== key) });
+  await Promise.all([
+    useMealDraftStore.persist.rehydrate(),
+    useSavedMealDraftStore.persist.rehydrate(),
+  ]);
 }

@@ -1,12 +1,18 @@
-import { useNavigationState, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '@/shared/navigation/routes';
-import { confirmDiscard } from '@/shared/navigation/useDiscardGuard';
 
-import { closeDraft, startDraft, useMealDraftStore } from './mealDraftStore';
+import { mealDraftEditor, startDraft, useMealDraftStore } from './mealDraftStore';
+import { useUnsavedDraftPrompt } from './useUnsavedDraftPrompt';
 import type { Meal } from '../domain/meal';
-import { createDraftFromMeal, createMealDraft, type MealTarget } from '../domain/mealDraft';
+import {
+  createDraftFromMeal,
+  createMealDraft,
+  createRepeatedDraft,
+  type MealTarget,
+} from '../domain/mealDraft';
 
 /** Add Food and Review edit one draft, and either can be the first screen of the flow. */
 const isFlowRoute = ({ name }: { name: string }) => name === 'AddFood' || name === 'Review';
@@ -21,6 +27,11 @@ export function useMealFlow() {
         startDraft(createMealDraft(randomUUID(), target, new Date()));
       navigation.navigate('AddFood', undefined, { pop: true });
     },
+    /** Opens Review with a copy of the foods of `meals`. */
+    openRepeatedMeal(target: MealTarget, meals: Meal[]) {
+      startDraft(createRepeatedDraft(randomUUID(), target, meals, new Date()));
+      navigation.navigate('Review');
+    },
     openMealEditor(meal: Meal) {
       startDraft(createDraftFromMeal(meal));
       navigation.navigate('Review');
@@ -31,7 +42,20 @@ export function useMealFlow() {
 /** Returns a function that opens Review, or returns to it if it is already on the stack. */
 export function useOpenReview(): () => void {
   const navigation = useAppNavigation();
-  return () => navigation.navigate('Review', undefined, { pop: true });
+  return () => {
+    Keyboard.dismiss();
+    navigation.navigate('Review', undefined, { pop: true });
+  };
+}
+
+/** Returns a function that opens Add Food on Search, or on Barcode while the user is scanning. */
+export function useAddAnotherFood(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    const params = navigation.getState().routes.find(({ name }) => name === 'AddFood')?.params;
+    const isScanning = params !== undefined && 'tab' in params && params.tab === 'barcode';
+    navigation.navigate('AddFood', { tab: isScanning ? 'barcode' : 'search' }, { pop: true });
+  };
 }
 
 /** Returns a function that removes every screen of the flow. */
@@ -46,12 +70,5 @@ export function useDraftDiscardGuard(): void {
   const isFirstScreen = useNavigationState(
     (state) => state.routes.find(isFlowRoute)?.key === route.key,
   );
-  const isDirty = useMealDraftStore((state) => state.isDirty);
-  const navigation = useAppNavigation();
-  usePreventRemove(isFirstScreen && isDirty, async ({ data }) => {
-    // A save closes the draft and leaves before this screen has rendered again.
-    if (useMealDraftStore.getState().isDirty && !(await confirmDiscard())) return;
-    closeDraft();
-    navigation.dispatch(data.action);
-  });
+  useUnsavedDraftPrompt(mealDraftEditor, isFirstScreen);
 }

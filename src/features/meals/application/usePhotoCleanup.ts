@@ -5,6 +5,7 @@ import { useJournalDatabase } from '@/shared/database/journalHooks';
 import { useServices } from '@/shared/services/services';
 
 import { useMealDraftStore } from './mealDraftStore';
+import { useSavedMealDraftStore } from './savedMealDraftStore';
 import { removeUnreferencedPhotos } from '../infrastructure/photoCleanup';
 
 /** A failure is not displayed, because the next start repeats the cleanup. */
@@ -14,8 +15,10 @@ export function useRemoveUnreferencedPhotos(): () => void {
   return useMutation({
     mutationFn: () =>
       journal.runQuery((database) => {
-        const { draft, isDirty } = useMealDraftStore.getState();
-        return removeUnreferencedPhotos(database, photos, isDirty ? draft.photoUri : null);
+        const draftPhotoNames = [useMealDraftStore.getState(), useSavedMealDraftStore.getState()]
+          .filter(({ isDirty }) => isDirty)
+          .map(({ draft }) => draft.photoUri);
+        return removeUnreferencedPhotos(database, photos, ...draftPhotoNames);
       }),
     meta: { errorToast: false },
   }).mutate;

@@ -4,7 +4,7 @@ import { getRangeError, parseNumberField } from '@/shared/utils/numberField';
 import {
   createFoodItem,
   foodItemSchema,
-  nameSchema,
+  getNameError,
   QUANTITY_RULE,
   unitSchema,
   type FoodItem,
@@ -16,7 +16,7 @@ import {
   type NutrientKey,
   type Nutrients,
 } from './nutrients';
-import { getQuantityStep } from './units';
+import { getNextMultiple, getQuantityStep } from './units';
 
 /** A food being edited. Its nutrients derive from `basis`, so retyping the quantity loses nothing. */
 export interface DraftItem extends Omit<FoodItem, NutrientKey> {
@@ -26,6 +26,8 @@ export interface DraftItem extends Omit<FoodItem, NutrientKey> {
   basis: { qty: number; nutrients: Nutrients };
   /** Text typed since the last rescale, displayed in place of the rounded value. */
   nutrientTexts: Partial<Record<NutrientKey, string>>;
+  /** True when the user entered or corrected the food in this draft. An amount is no correction. */
+  hasUserValues: boolean;
 }
 
 export type DraftItemErrors = Partial<Record<'name' | 'qty' | 'unit' | NutrientKey, string>>;
@@ -40,6 +42,7 @@ export function createDraftItem(key: string, item: FoodItem): DraftItem {
     qtyText: formatQuantity(item.qty),
     basis: { qty: item.qty, nutrients: { kcal, proteinG, carbsG, fatG, fiberG, sugarG } },
     nutrientTexts: {},
+    hasUserValues: false,
   };
 }
 
@@ -67,19 +70,33 @@ export function setNutrientText(item: DraftItem, key: NutrientKey, text: string)
     ...item,
     basis: { qty: item.qty, nutrients: { ...getNutrients(item), [key]: value } },
     nutrientTexts: { ...item.nutrientTexts, [key]: text },
+    hasUserValues: true,
   };
+}
+
+export function setName(item: DraftItem, name: string): DraftItem {
+  return { ...item, name, hasUserValues: true };
+}
+
+/** Renames a free-text unit, whose weight is then unknown. */
+export function setUnitText(item: DraftItem, unit: string): DraftItem {
+  return { ...item, unit, gramsPerUnit: null, hasUserValues: true };
+}
+
+function getInvalidTexts(item: DraftItem): DraftItem['nutrientTexts'] {
+  const nutrientTexts: DraftItem['nutrientTexts'] = {};
+  for (const key of NUTRIENT_KEYS) {
+    const text = item.nutrientTexts[key];
+    if (text !== undefined && getNutrientTextError(key, text)) nutrientTexts[key] = text;
+  }
+  return nutrientTexts;
 }
 
 /** Sets the quantity and rescales the nutrients. Invalid nutrient text stays, with its error. */
 export function setQuantityText(item: DraftItem, qtyText: string): DraftItem {
   const qty = parseNumberField(qtyText, QUANTITY_RULE).value;
   if (qty === undefined) return { ...item, qtyText };
-  const nutrientTexts: DraftItem['nutrientTexts'] = {};
-  for (const key of NUTRIENT_KEYS) {
-    const text = item.nutrientTexts[key];
-    if (text !== undefined && getNutrientTextError(key, text)) nutrientTexts[key] = text;
-  }
-  return { ...item, qty, qtyText, nutrientTexts };
+  return { ...item, qty, qtyText, nutrientTexts: getInvalidTexts(item) };
 }
 
 /** Sets the quantity that the current nutrients describe, without rescaling them. */
@@ -88,11 +105,15 @@ export function setBasisQuantityText(item: DraftItem, qtyText: string): DraftIte
   return { ...item, qty, qtyText, basis: { qty, nutrients: getNutrients(item) } };
 }
 
+/** Keeps the unrounded quantity, so that scaling back restores the first values. */
+export function scaleQuantity(item: DraftItem, factor: number): DraftItem {
+  const qty = item.qty * factor;
+  return { ...item, qty, qtyText: formatQuantity(qty), nutrientTexts: getInvalidTexts(item) };
+}
+
 /** Moves to the next multiple of the unit's step, unless that is out of range. */
 export function stepQuantity(item: DraftItem, direction: 1 | -1): DraftItem {
-  const step = getQuantityStep(item.unit);
-  const stepCount = Number((item.qty / step).toFixed(6));
-  const qty = (direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1) * step;
+  const qty = getNextMultiple(item.qty, getQuantityStep(item.unit), direction);
   return getRangeError(qty, QUANTITY_RULE) ? item : setQuantityText(item, formatQuantity(qty));
 }
 
@@ -114,7 +135,7 @@ export function convertUnit(item: DraftItem, unit: string): DraftItem {
 
 export function getDraftItemErrors(item: DraftItem): DraftItemErrors {
   const errors: DraftItemErrors = {
-    name: nameSchema.safeParse(item.name).error?.issues[0]?.message,
+    name: getNameError(item.name),
     qty:
       parseNumberField(item.qtyText, QUANTITY_RULE).error ?? getRangeError(item.qty, QUANTITY_RULE),
     unit: unitSchema.safeParse(item.unit).error?.issues[0]?.message,

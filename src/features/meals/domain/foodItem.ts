@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { formatNumber } from '@/shared/utils/formatNumber';
 import { createNumberSchema, type NumberRule } from '@/shared/utils/numberField';
 
-import { NUTRIENT_RULES } from './nutrients';
+import { NUTRIENT_RULES, scaleNutrients } from './nutrients';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_UNIT_LENGTH = 40;
+/** The name of an entry that the user did not name. */
+export const QUICK_ADD_NAME = 'Quick add';
 export const QUANTITY_RULE: NumberRule = {
   label: 'Quantity',
   min: 0,
@@ -19,6 +21,10 @@ export const nameSchema = z
   .trim()
   .min(1, 'Enter a name')
   .max(MAX_NAME_LENGTH, `Name can be at most ${MAX_NAME_LENGTH} characters`);
+
+export function getNameError(name: string): string | undefined {
+  return nameSchema.safeParse(name).error?.issues[0]?.message;
+}
 
 export const unitSchema = z
   .string()
@@ -74,8 +80,22 @@ export function createFoodItem(
   };
 }
 
+export function scaleFoodItem(item: FoodItem, factor: number): FoodItem {
+  return {
+    ...item,
+    ...scaleNutrients(item, factor),
+    kcal: item.kcal * factor,
+    qty: item.qty * factor,
+  };
+}
+
 /** `150 g`, or `1 cup (158 g)` for a household unit of known weight. */
-export function formatAmount({ qty, unit, gramsPerUnit, unitOptions }: FoodItem): string {
+export function formatAmount({
+  qty,
+  unit,
+  gramsPerUnit,
+  unitOptions,
+}: Pick<FoodItem, 'qty' | 'unit' | 'gramsPerUnit' | 'unitOptions'>): string {
   const amount = `${formatNumber(qty, 2)} ${unit}`;
   if (unit === 'g' || unit === 'ml') return amount;
   if (gramsPerUnit !== null) return `${amount} (${formatNumber(qty * gramsPerUnit)} g)`;

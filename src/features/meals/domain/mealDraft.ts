@@ -1,16 +1,18 @@
 import { toLocalDate, toLocalTime, type LocalDate } from '@/shared/utils/dates';
 
-import { createBlankDraftItem, createDraftItem, toFoodItem, type DraftItem } from './draftItem';
+import { toFoodItem } from './draftItem';
+import { createItemDraft, type ItemDraft } from './itemDraft';
 import { getSlotForTime, USUAL_SLOT_TIMES, type Meal, type MealSlot } from './meal';
+import type { ServingGroup } from './servingGroup';
 
-export interface MealDraft extends Omit<Meal, 'items'> {
+export interface MealDraft extends Omit<Meal, 'items'>, ItemDraft {
   /** True in the Meal Editor, where `id` is that of a stored meal. */
   isExisting: boolean;
-  items: DraftItem[];
-  /** The Manual tab's form, which is not one of `items` yet. */
-  manualItem: DraftItem;
   /** Parts of a description that matched no food. */
   unmatchedTexts: string[];
+  servingGroups: ServingGroup[];
+  /** Set while "Save as meal" is ticked. */
+  newSavedMeal: { id: string; name: string } | null;
 }
 
 export interface MealTarget {
@@ -25,27 +27,42 @@ export function createMealDraft(id: string, { date, slot }: MealTarget, now: Dat
   const draftSlot = slot ?? currentSlot;
   const isEatenNow =
     date === toLocalDate(now) && (draftSlot === currentSlot || draftSlot === 'snack');
-  return {
+  const time = isEatenNow ? currentTime : USUAL_SLOT_TIMES[draftSlot];
+  const meal: Meal = {
     id,
     date,
-    time: isEatenNow ? currentTime : USUAL_SLOT_TIMES[draftSlot],
+    time,
     slot: draftSlot,
     source: 'manual',
     photoUri: null,
-    isExisting: false,
     items: [],
-    manualItem: createBlankDraftItem('manual'),
-    unmatchedTexts: [],
   };
+  return { ...createDraftFromMeal(meal), isExisting: false };
 }
 
 export function createDraftFromMeal(meal: Meal): MealDraft {
   return {
     ...meal,
+    ...createItemDraft(meal),
     isExisting: true,
-    items: meal.items.map((item, index) => createDraftItem(String(index), item)),
-    manualItem: createBlankDraftItem('manual'),
     unmatchedTexts: [],
+    servingGroups: [],
+    newSavedMeal: null,
+  };
+}
+
+/** A new draft with the foods of `meals`. Their photos show other days' plates and are omitted. */
+export function createRepeatedDraft(
+  id: string,
+  target: MealTarget,
+  meals: Meal[],
+  now: Date,
+): MealDraft {
+  const draft = createMealDraft(id, target, now);
+  return {
+    ...draft,
+    ...createItemDraft({ id, photoUri: null, items: meals.flatMap((meal) => meal.items) }),
+    source: meals[0]?.source ?? draft.source,
   };
 }
 

@@ -40,3 +40,13 @@ export function createUnitOptions(baseUnit: 'g' | 'ml', portions: Portion[]): Un
 export function getQuantityStep(unit: string): number {
   return unit === 'g' || unit === 'ml' ? 10 : 0.5;
 }
+
+export function getNextMultiple(value: number, step: number, direction: 1 | -1): number {
+  const stepCount = Number((value / step).toFixed(6));
+  return (direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1) * step;
+}
+
+/** False for a household portion. */
+export function isMeasuredUnit(unit: string): boolean {
+  return [...MEASURED_UNITS.g, ...MEASURED_UNITS.ml].some((option) => option.unit === unit);
+}

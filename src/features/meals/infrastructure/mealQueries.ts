@@ -6,6 +6,7 @@ import type { Database } from '@/shared/database/journalDatabase';
 import { foodItems, mealEntries } from '@/shared/database/schema';
 import { getTimestamp, type LocalDate } from '@/shared/utils/dates';
 
+import { recordLoggedFoods } from './foodHistory';
 import { foodItemSchema } from '../domain/foodItem';
 import type { Meal } from '../domain/meal';
 import type { Totals } from '../domain/nutrients';
@@ -59,7 +60,10 @@ export function readDailyTotals(
     .orderBy(mealEntries.date);
 }
 
-/** Inserts or replaces the meal by its id, so saving one draft twice stores one meal. */
+/**
+ * Inserts or replaces the meal by its id, so saving one draft twice stores one meal.
+ * Also writes `loggedFoods`.
+ */
 export async function saveMeal(database: Database, { items, ...entry }: Meal): Promise<void> {
   const values = { ...entry, updatedAt: getTimestamp() };
   await database
@@ -75,6 +79,7 @@ export async function saveMeal(database: Database, { items, ...entry }: Meal): P
       position,
     })),
   );
+  await recordLoggedFoods(database, [{ ...entry, items }]);
 }
 
 export async function deleteMeal(database: Database, mealId: string): Promise<void> {

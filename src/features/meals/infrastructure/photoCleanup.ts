@@ -11,13 +11,16 @@ export async function readReferencedPhotoNames(database: Database): Promise<stri
   return rows.flatMap(({ name }) => name ?? []);
 }
 
-/** Deletes every photo that no record refers to, except `draftPhotoName`. */
+/** Deletes every photo that no record refers to, except `draftPhotoNames`. */
 export async function removeUnreferencedPhotos(
   database: Database,
   photos: PhotoStorage,
-  draftPhotoName: string | null = null,
+  ...draftPhotoNames: (string | null)[]
 ): Promise<void> {
-  const referencedNames = new Set([...(await readReferencedPhotoNames(database)), draftPhotoName]);
+  const referencedNames = new Set([
+    ...(await readReferencedPhotoNames(database)),
+    ...draftPhotoNames,
+  ]);
   for (const name of await photos.listPhotos()) {
     if (!referencedNames.has(name)) await photos.deletePhoto(name);
   }

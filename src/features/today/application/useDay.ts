@@ -4,12 +4,18 @@ import { readTargets } from '@/features/preferences/infrastructure/targetQueries
 import type { Database } from '@/shared/database/journalDatabase';
 import { useJournalQuery } from '@/shared/database/journalHooks';
 import { mealEntries, targetVersions } from '@/shared/database/schema';
-import type { LocalDate } from '@/shared/utils/dates';
+import { shiftDate, type LocalDate } from '@/shared/utils/dates';
 
 export async function readDay(database: Database, date: LocalDate) {
   const meals = await readMealsOnDate(database, date);
   const targets = await readTargets(database, date);
-  return { meals, targets, totals: sumNutrients(meals.flatMap((meal) => meal.items)) };
+  const previousMeals = await readMealsOnDate(database, shiftDate(date, -1));
+  return {
+    meals,
+    previousMeals,
+    targets,
+    totals: sumNutrients(meals.flatMap((meal) => meal.items)),
+  };
 }
 
 export function useDay(date: LocalDate) {

@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-import {
-  addDraftItems,
-  updateDraft,
-  useMealDraftStore,
-} from '@/features/meals/application/mealDraftStore';
-import { useOpenReview } from '@/features/meals/application/useMealFlow';
+import { formatBarcode } from '@/features/foods/domain/barcode';
+import type { DraftEditor } from '@/features/meals/application/draftStore';
 import {
   createBlankDraftItem,
   getDraftItemErrors,
@@ -15,40 +12,65 @@ import {
   toFoodItem,
   type DraftItem,
 } from '@/features/meals/domain/draftItem';
-import { MAX_UNIT_LENGTH } from '@/features/meals/domain/foodItem';
+import { MAX_UNIT_LENGTH, QUICK_ADD_NAME } from '@/features/meals/domain/foodItem';
 import { NutrientFields } from '@/features/meals/ui/components/NutrientFields';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
+import { IconButton } from '@/shared/ui/IconButton';
+import { ListRow } from '@/shared/ui/ListRow';
 import { ScrollBody } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 
-const DEFAULT_NAME = 'Quick add';
+interface ManualTabProps {
+  editor: DraftEditor;
+  /** The key of an unmatched scan, which the entered food gets. */
+  barcode: string | undefined;
+  doneLabel: string;
+  onDone: () => void;
+  onRemoveBarcode: () => void;
+}
 
-const setManualItem = (manualItem: DraftItem) => updateDraft({ manualItem });
-
-export function ManualTab() {
-  const item = useMealDraftStore(({ draft }) => draft.manualItem);
-  const openReview = useOpenReview();
+export function ManualTab({ editor, barcode, doneLabel, onDone, onRemoveBarcode }: ManualTabProps) {
+  const item = useStore(editor.store, ({ draft }) => draft.manualItem);
+  const setManualItem = (manualItem: DraftItem) => editor.updateDraft({ manualItem });
+  const defaultName = barcode ? `Product ${formatBarcode(barcode)}` : QUICK_ADD_NAME;
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const namedItem = { ...item, name: item.name.trim() || DEFAULT_NAME };
+  const namedItem = { ...item, name: item.name.trim() || defaultName, barcode: barcode ?? null };
   const errors = isSubmitted ? getDraftItemErrors(namedItem) : {};
 
   const submitItem = () => {
     const isValid = isDraftItemValid(namedItem);
     setIsSubmitted(!isValid);
     if (!isValid) return;
-    addDraftItems([toFoodItem(namedItem)], 'manual');
+    editor.addItems([toFoodItem(namedItem)], 'manual');
     setManualItem(createBlankDraftItem(item.key));
-    openReview();
+    onDone();
   };
 
   return (
-    <ScrollBody footer={<Button label="Review" onPress={submitItem} />}>
+    <ScrollBody footer={<Button label={doneLabel} onPress={submitItem} />}>
+      {barcode && (
+        <Card className="px-3.5">
+          <ListRow
+            icon="barcode"
+            title={formatBarcode(barcode)}
+            subtitle="Your next scan will find this food"
+            trailing={
+              <IconButton
+                icon="close"
+                label="Remove barcode"
+                tone="plain"
+                onPress={onRemoveBarcode}
+              />
+            }
+          />
+        </Card>
+      )}
       <Card className="gap-3 p-3.5">
         <TextField
           label="Name"
-          placeholder={DEFAULT_NAME}
+          placeholder={defaultName}
           value={item.name}
           onChangeText={(name) => setManualItem({ ...item, name })}
           error={errors.name}

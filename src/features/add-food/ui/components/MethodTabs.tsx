@@ -31,11 +31,13 @@ function AiBadge() {
 }
 
 interface MethodTabsProps {
+  /** Defaults to every tab. */
+  visibleTabs?: AddFoodTab[];
   selectedTab: AddFoodTab;
   onSelect: (tab: AddFoodTab) => void;
 }
 
-export function MethodTabs({ selectedTab, onSelect }: MethodTabsProps) {
+export function MethodTabs({ visibleTabs, selectedTab, onSelect }: MethodTabsProps) {
   return (
     <ScrollView
       horizontal
@@ -43,36 +45,38 @@ export function MethodTabs({ selectedTab, onSelect }: MethodTabsProps) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 -mt-2"
-      contentContainerClassName="grow justify-between px-3.5 pt-2"
+      contentContainerClassName={`grow px-3.5 pt-2 ${visibleTabs ? 'gap-2' : 'justify-between'}`}
     >
-      {TABS.map(({ tab, label, icon, isAi }) => {
-        const isSelected = tab === selectedTab;
-        return (
-          <Pressable
-            key={tab}
-            role="tab"
-            aria-label={isAi ? `${label}, AI` : label}
-            aria-selected={isSelected}
-            onPress={() => onSelect(tab)}
-            className="min-w-[51px] items-center gap-1 px-px active:opacity-60"
-          >
-            <View
-              className={`h-11 w-11 items-center justify-center rounded-tile ${isSelected ? 'bg-headerSelected' : 'bg-headerOverlay'}`}
+      {TABS.filter(({ tab }) => visibleTabs?.includes(tab) ?? true).map(
+        ({ tab, label, icon, isAi }) => {
+          const isSelected = tab === selectedTab;
+          return (
+            <Pressable
+              key={tab}
+              role="tab"
+              aria-label={isAi ? `${label}, AI` : label}
+              aria-selected={isSelected}
+              onPress={() => onSelect(tab)}
+              className="min-w-[51px] items-center gap-1 px-px active:opacity-60"
             >
-              <Icon name={icon} color={isSelected ? 'onPrimary' : 'onHeader'} />
-              {isAi && <AiBadge />}
-            </View>
-            <Text
-              variant="tab"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color="onHeader"
-              maxFontSizeMultiplier={1.4}
-            >
-              {label}
-            </Text>
-          </Pressable>
-        );
-      })}
+              <View
+                className={`h-11 w-11 items-center justify-center rounded-tile ${isSelected ? 'bg-headerSelected' : 'bg-headerOverlay'}`}
+              >
+                <Icon name={icon} color={isSelected ? 'onPrimary' : 'onHeader'} />
+                {isAi && <AiBadge />}
+              </View>
+              <Text
+                variant="tab"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color="onHeader"
+                maxFontSizeMultiplier={1.4}
+              >
+                {label}
+              </Text>
+            </Pressable>
+          );
+        },
+      )}
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
-import { SearchTab } from '@/features/foods/ui/components/SearchTab';
-import { useMealDraftStore } from '@/features/meals/application/mealDraftStore';
-import { useDraftDiscardGuard } from '@/features/meals/application/useMealFlow';
+import { mealDraftEditor, useMealDraftStore } from '@/features/meals/application/mealDraftStore';
+import { useDraftDiscardGuard, useOpenReview } from '@/features/meals/application/useMealFlow';
 import { SLOT_LABELS } from '@/features/meals/domain/meal';
+import { SavedMealsTab } from '@/features/saved-meals/ui/components/SavedMealsTab';
 import { DescribeTab } from '@/features/scan/ui/components/DescribeTab';
 import { LabelTab } from '@/features/scan/ui/components/LabelTab';
 import { PhotoTab } from '@/features/scan/ui/components/PhotoTab';
@@ -12,23 +12,22 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { formatRelativeDate } from '@/shared/utils/formatDate';
 
-import { ManualTab } from '../components/ManualTab';
+import { FoodEntryTabs } from '../components/FoodEntryTabs';
 import { MethodTabs } from '../components/MethodTabs';
-import { ReviewBar } from '../components/ReviewBar';
 
 const AI_TABS: AddFoodTab[] = ['describe', 'photo', 'label'];
 
 export function AddFoodScreen({ navigation, route }: ScreenProps<'AddFood'>) {
-  const tab = route.params?.tab ?? 'search';
+  const { tab = 'search', barcode } = route.params ?? {};
   const subtitle = useMealDraftStore(
     ({ draft }) => `${SLOT_LABELS[draft.slot]} · ${formatRelativeDate(draft.date)}`,
   );
-  const hasItems = useMealDraftStore(({ draft }) => draft.items.length > 0);
+  const openReview = useOpenReview();
   const openUnlockScreenIfLocked = useAiUnlock();
   useDraftDiscardGuard();
 
-  const selectTab = (selectedTab: AddFoodTab) => {
-    navigation.setParams({ tab: selectedTab });
+  const selectTab = (selectedTab: AddFoodTab, unmatchedBarcode = barcode) => {
+    navigation.setParams({ tab: selectedTab, barcode: unmatchedBarcode });
     if (AI_TABS.includes(selectedTab)) openUnlockScreenIfLocked();
   };
 
@@ -43,8 +42,15 @@ export function AddFoodScreen({ navigation, route }: ScreenProps<'AddFood'>) {
       >
         <MethodTabs selectedTab={tab} onSelect={selectTab} />
       </Header>
-      {tab === 'search' && <SearchTab footer={hasItems && <ReviewBar />} />}
-      {tab === 'manual' && <ManualTab />}
+      <FoodEntryTabs
+        editor={mealDraftEditor}
+        tab={tab}
+        barcode={barcode}
+        doneLabel="Review"
+        onDone={openReview}
+        onScanLabel={(unmatchedBarcode) => selectTab('label', unmatchedBarcode)}
+      />
+      {tab === 'saved' && <SavedMealsTab />}
       {tab === 'describe' && <DescribeTab />}
       {tab === 'photo' && <PhotoTab />}
       {tab === 'label' && <LabelTab />}

@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { formatAmount, type FoodItem } from '@/features/meals/domain/foodItem';
-import { IconButton } from '@/shared/ui/IconButton';
 import { Quantity } from '@/shared/ui/Quantity';
 import { Text } from '@/shared/ui/Text';
 import { formatNumber } from '@/shared/utils/formatNumber';
@@ -9,10 +9,11 @@ import { formatNumber } from '@/shared/utils/formatNumber';
 interface FoodRowProps {
   item: FoodItem;
   onPress: () => void;
-  onAdd: () => void;
+  /** The round button at the end of the row. */
+  children: ReactNode;
 }
 
-export function FoodRow({ item, onPress, onAdd }: FoodRowProps) {
+export function FoodRow({ item, onPress, children }: FoodRowProps) {
   return (
     <View className="flex-row items-center gap-3">
       <Pressable
@@ -28,7 +29,7 @@ export function FoodRow({ item, onPress, onAdd }: FoodRowProps) {
         </View>
         <Quantity value={formatNumber(item.kcal)} unit="kcal" />
       </Pressable>
-      <IconButton icon="plus" label={`Add ${item.name}`} tone="tint" onPress={onAdd} />
+      {children}
     </View>
   );
 }

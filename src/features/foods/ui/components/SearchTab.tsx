@@ -1,114 +1,130 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { addDraftItems } from '@/features/meals/application/mealDraftStore';
-import { useOpenReview } from '@/features/meals/application/useMealFlow';
-import { useAppNavigation } from '@/shared/navigation/routes';
-import { useIsOnline } from '@/shared/services/useIsOnline';
+import type { FoodItem } from '@/features/meals/domain/foodItem';
+import { isSameFood } from '@/features/meals/domain/foodKey';
+import type { MealSlot } from '@/features/meals/domain/meal';
 import { Button } from '@/shared/ui/Button';
-import { ListCard } from '@/shared/ui/Card';
-import { ScrollBody } from '@/shared/ui/Screen';
-import { SkeletonRows } from '@/shared/ui/SkeletonRows';
-import { StateView } from '@/shared/ui/StateView';
+import { IconButton } from '@/shared/ui/IconButton';
+import { FixedBody, useContentBottomPadding } from '@/shared/ui/Screen';
 import { TextField } from '@/shared/ui/TextField';
+import { useTextSelection } from '@/shared/ui/useTextSelection';
+import { formatNumber } from '@/shared/utils/formatNumber';
+import { triggerHaptic } from '@/shared/utils/haptics';
 
-import { FoodRow } from './FoodRow';
-import {
-  MAX_QUERY_LENGTH,
-  MIN_QUERY_LENGTH,
-  useCatalogSearch,
-} from '../../application/useCatalogSearch';
-import { toServingItem } from '../../domain/catalogFood';
+import type { FoodActions } from './FoodSections';
+import { SearchResults } from './SearchResults';
+import { MAX_QUERY_LENGTH } from '../../application/useCatalogSearch';
+import { parseQuickAdd } from '../../domain/quickAdd';
+import type { FoodTabProps } from '../foodTabProps';
 
-function CatalogResults({ text }: { text: string }) {
-  const navigation = useAppNavigation();
-  const openReview = useOpenReview();
-  const isOnline = useIsOnline();
-  const search = useCatalogSearch(text);
-  const manualButton = (
-    <Button
-      label="Enter manually"
-      variant="secondary"
-      onPress={() => navigation.setParams({ tab: 'manual' })}
-    />
-  );
-
-  if (!isOnline) {
-    return (
-      <StateView
-        icon="wifi-off"
-        accent="blue"
-        title="Search needs a connection"
-        message="You can still enter a food by hand."
-      >
-        {manualButton}
-      </StateView>
-    );
-  }
-  if (text.trim().length < MIN_QUERY_LENGTH) {
-    return (
-      <StateView icon="magnify" title="What did you have?" message="Type a food or a brand." />
-    );
-  }
-  if (search.isError) {
-    return (
-      <StateView
-        icon="cloud-alert-outline"
-        accent="yellow"
-        title="Search isn’t answering"
-        message="Try again in a moment."
-      >
-        <Button label="Retry" onPress={search.refetch} />
-        {manualButton}
-      </StateView>
-    );
-  }
-  if (!search.data) return <SkeletonRows />;
-  if (search.data.length === 0) {
-    return (
-      <StateView
-        icon="magnify"
-        title="No foods found"
-        message="Try fewer words, or enter it by hand."
-      >
-        {manualButton}
-      </StateView>
-    );
-  }
-  return (
-    <ListCard>
-      {search.data.map(toServingItem).map((item) => (
-        <FoodRow
-          key={item.externalId}
-          item={item}
-          onAdd={() => addDraftItems([item], 'search')}
-          onPress={() => {
-            addDraftItems([item], 'search');
-            openReview();
-          }}
-        />
-      ))}
-    </ListCard>
-  );
+interface SearchTabProps extends FoodTabProps {
+  /** Ranks the suggestions. */
+  slot: MealSlot;
 }
 
-export function SearchTab({ footer }: { footer: ReactNode }) {
+export function SearchTab({ editor, slot, footer, onDone, onEnterManually }: SearchTabProps) {
+  const navigation = useNavigation();
   const [text, setText] = useState('');
+  const { inputRef, selection, selectText, clearSelection } = useTextSelection();
+  const scrollView = useRef<ScrollView>(null);
+  const paddingBottom = useContentBottomPadding(Boolean(footer));
+  const draftItems = useStore(editor.store, ({ draft }) => draft.items);
+  const quickAddItem = parseQuickAdd(text);
+
+  // Returning from Review leaves the field ready for the next food.
+  useEffect(
+    () => navigation.addListener('focus', () => selectText(text)),
+    [navigation, selectText, text],
+  );
+
+  const changeText = (newText: string) => {
+    clearSelection();
+    setText(newText);
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  };
+  const findDraftItem = (item: FoodItem) => draftItems.find((other) => isSameFood(other, item));
+  const actions: FoodActions = {
+    isAdded: (item) => findDraftItem(item) !== undefined,
+    toggleFood(item) {
+      const draftItem = findDraftItem(item);
+      if (draftItem) return editor.removeItem(draftItem.key);
+      editor.addItems([item], 'search');
+      triggerHaptic();
+      if (text !== '') selectText(text);
+    },
+    chooseFood(item) {
+      if (!findDraftItem(item)) editor.addItems([item], 'search');
+      onDone();
+    },
+  };
+  const addCalories = () => {
+    if (!quickAddItem) return;
+    editor.addItems([quickAddItem], 'manual');
+    changeText('');
+    onDone();
+  };
+
   return (
-    <ScrollBody footer={footer}>
-      <TextField
-        label="Search foods"
-        isLabelHidden
-        placeholder="Search foods"
-        appearance="raised"
-        icon="magnify"
-        autoFocus
-        autoCorrect={false}
-        returnKeyType="search"
-        maxLength={MAX_QUERY_LENGTH}
-        value={text}
-        onChangeText={setText}
-      />
-      <CatalogResults text={text} />
-    </ScrollBody>
+    <FixedBody footer={footer}>
+      <View className="px-4 pb-1 pt-3.5">
+        <TextField
+          ref={inputRef}
+          label="Search foods"
+          isLabelHidden
+          placeholder="Search foods"
+          appearance="raised"
+          icon="magnify"
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="search"
+          maxLength={MAX_QUERY_LENGTH}
+          value={text}
+          selection={selection}
+          onChangeText={changeText}
+          onPressIn={clearSelection}
+          onSubmitEditing={addCalories}
+          trailing={
+            text !== '' && (
+              <View className="-mr-2">
+                <IconButton
+                  icon="close-circle"
+                  label="Clear search"
+                  tone="plain"
+                  onPress={() => {
+                    changeText('');
+                    inputRef.current?.focus();
+                  }}
+                />
+              </View>
+            )
+          }
+        />
+      </View>
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={{ flexGrow: 1, gap: 10, padding: 16, paddingTop: 8, paddingBottom }}
+      >
+        {quickAddItem && (
+          <Button
+            label={`Add ${formatNumber(quickAddItem.kcal, 1)} kcal`}
+            variant="secondary"
+            icon="lightning-bolt-outline"
+            onPress={addCalories}
+          />
+        )}
+        <SearchResults
+          text={text}
+          slot={slot}
+          isQuickAdd={quickAddItem !== null}
+          actions={actions}
+          onEnterManually={() => onEnterManually()}
+        />
+      </ScrollView>
+    </FixedBody>
   );
 }

@@ -9,6 +9,8 @@ import { DateTimeChip } from '@/shared/ui/DateTimeChip';
 import { parseLocalDate, toLocalDate, toLocalTime } from '@/shared/utils/dates';
 import { formatRelativeDate, formatTime } from '@/shared/utils/formatDate';
 
+import { SaveAsMealFields } from './SaveAsMealFields';
+
 const SLOT_OPTIONS = MEAL_SLOTS.map((slot) => ({ value: slot, label: SLOT_LABELS[slot] }));
 
 export function MealDetailsCard() {
@@ -40,6 +42,7 @@ export function MealDetailsCard() {
           onChange={(value) => updateDraft({ time: toLocalTime(value) })}
         />
       </View>
+      <SaveAsMealFields />
     </Card>
   );
 }

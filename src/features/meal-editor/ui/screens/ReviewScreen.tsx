@@ -1,23 +1,26 @@
-import { useMealDraftStore } from '@/features/meals/application/mealDraftStore';
-import { useDraftDiscardGuard } from '@/features/meals/application/useMealFlow';
-import type { ScreenProps } from '@/shared/navigation/routes';
+import { mealDraftEditor, useMealDraftStore } from '@/features/meals/application/mealDraftStore';
+import { useAddAnotherFood, useDraftDiscardGuard } from '@/features/meals/application/useMealFlow';
+import { DraftItemList } from '@/features/meals/ui/components/DraftItemList';
+import { DraftSourceCredit } from '@/features/meals/ui/components/SourceCredit';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Header } from '@/shared/ui/Header';
 import { Screen, ScrollBody } from '@/shared/ui/Screen';
 import { StateView } from '@/shared/ui/StateView';
 
+import { CopyMealButton } from '../components/CopyMealButton';
 import { DeleteMealButton } from '../components/DeleteMealButton';
-import { DraftItemList } from '../components/DraftItemList';
 import { DraftNotices } from '../components/DraftNotices';
 import { MealDetailsCard } from '../components/MealDetailsCard';
 import { SaveBar } from '../components/SaveBar';
+import { ServingGroupCards } from '../components/ServingGroupCards';
 
 /** Review for a new meal, and the Meal Editor for a stored one. */
-export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
+export function ReviewScreen() {
   const mealId = useMealDraftStore(({ draft }) => draft.id);
   const isExisting = useMealDraftStore(({ draft }) => draft.isExisting);
   const isEmpty = useMealDraftStore(({ draft }) => draft.items.length === 0);
+  const addAnotherFood = useAddAnotherFood();
   useDraftDiscardGuard();
 
   return (
@@ -29,7 +32,8 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
       />
       <ScrollBody footer={<SaveBar />}>
         <DraftNotices />
-        <DraftItemList />
+        <ServingGroupCards />
+        <DraftItemList editor={mealDraftEditor} />
         {isEmpty && (
           <Card>
             <StateView
@@ -40,13 +44,10 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
           </Card>
         )}
         <MealDetailsCard />
-        <Button
-          label="Add another food"
-          variant="text"
-          icon="plus"
-          onPress={() => navigation.navigate('AddFood', undefined, { pop: true })}
-        />
+        <Button label="Add another food" variant="text" icon="plus" onPress={addAnotherFood} />
+        {isExisting && !isEmpty && <CopyMealButton />}
         {isExisting && <DeleteMealButton mealId={mealId} />}
+        <DraftSourceCredit editor={mealDraftEditor} />
       </ScrollBody>
     </Screen>
   );

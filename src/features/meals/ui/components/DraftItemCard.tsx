@@ -9,7 +9,7 @@ import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 import { formatGrams, formatNumber } from '@/shared/utils/formatNumber';
 
-import { getDraftItemErrors, getNutrients, type DraftItem } from '../../domain/draftItem';
+import { getDraftItemErrors, getNutrients, setName, type DraftItem } from '../../domain/draftItem';
 import { findMismatchedMacroEnergy, NUTRIENT_KEYS } from '../../domain/nutrients';
 import { MACROS } from '../mealAppearance';
 import { AmountControls } from './AmountControls';
@@ -73,7 +73,7 @@ export function DraftItemCard({
                 multiline
                 submitBehavior="blurAndSubmit"
                 value={item.name}
-                onChangeText={(name) => onChange({ ...item, name })}
+                onChangeText={(name) => onChange(setName(item, name))}
                 error={errors.name}
               />
               {item.brand ? (

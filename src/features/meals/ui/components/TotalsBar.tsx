@@ -22,7 +22,7 @@ export function TotalsBar({ title, detail, children }: TotalsBarProps) {
           {detail}
         </Text>
       </View>
-      <View className="w-[54%]">{children}</View>
+      <View className="min-w-[54%] max-w-[70%]">{children}</View>
     </View>
   );
 }

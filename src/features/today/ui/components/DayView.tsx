@@ -40,7 +40,7 @@ export function DayView({ date, onSelect, hasBackButton, actions }: DayViewProps
   return (
     <HeroScreen header={header} summary={summary}>
       <QueryView query={day}>
-        {({ meals, targets, totals }) => (
+        {({ meals, previousMeals, targets, totals }) => (
           <>
             <SummaryCard totals={totals} targets={targets} />
             <WaterCard date={date} targetMl={targets.waterTargetMl} />
@@ -54,6 +54,7 @@ export function DayView({ date, onSelect, hasBackButton, actions }: DayViewProps
                 date={date}
                 slot={slot}
                 meals={meals.filter((meal) => meal.slot === slot)}
+                previousMeals={previousMeals.filter((meal) => meal.slot === slot)}
               />
             ))}
             <ReflectionCard date={date} />

@@ -18,6 +18,7 @@ import { Text } from '@/shared/ui/Text';
 import type { LocalDate } from '@/shared/utils/dates';
 import { formatTime } from '@/shared/utils/formatDate';
 import { formatNumber } from '@/shared/utils/formatNumber';
+import { useToday } from '@/shared/utils/useToday';
 
 function MealRow({ meal }: { meal: Meal }) {
   const { photos } = useServices();
@@ -56,9 +57,34 @@ interface SlotCardProps {
   date: LocalDate;
   slot: MealSlot;
   meals: Meal[];
+  /** The slot's meals on the day before `date`. */
+  previousMeals: Meal[];
 }
 
-export function SlotCard({ date, slot, meals }: SlotCardProps) {
+function RepeatMealButton({ date, slot, previousMeals }: Omit<SlotCardProps, 'meals'>) {
+  const { openRepeatedMeal } = useMealFlow();
+  const dayName = date === useToday() ? 'yesterday' : 'the day before';
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openRepeatedMeal({ date, slot }, previousMeals)}
+      className="min-h-11 flex-row items-center gap-2 rounded-tile border border-dashed border-border px-3 py-2 active:opacity-60"
+    >
+      <Icon name="history" size={18} color="primaryText" />
+      <Text
+        weight="medium"
+        color="primaryText"
+        className="flex-1"
+        numberOfLines={2}
+        style={{ fontSize: 13 }}
+      >
+        {`Same as ${dayName}: ${formatFoodNames(previousMeals.flatMap((meal) => meal.items))}`}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function SlotCard({ date, slot, meals, previousMeals }: SlotCardProps) {
   const { openAddFood } = useMealFlow();
   const { kcal } = sumNutrients(meals.flatMap((meal) => meal.items));
   return (
@@ -83,6 +109,9 @@ export function SlotCard({ date, slot, meals }: SlotCardProps) {
       {meals.map((meal) => (
         <MealRow key={meal.id} meal={meal} />
       ))}
+      {meals.length === 0 && previousMeals.length > 0 && (
+        <RepeatMealButton date={date} slot={slot} previousMeals={previousMeals} />
+      )}
     </Card>
   );
 }

@@ -1,18 +1,24 @@
-import { useMealDraftStore } from '@/features/meals/application/mealDraftStore';
-import { useOpenReview } from '@/features/meals/application/useMealFlow';
+import { useStore } from 'zustand';
+
+import type { DraftEditor } from '@/features/meals/application/draftStore';
 import { getNutrients } from '@/features/meals/domain/draftItem';
 import { sumNutrients } from '@/features/meals/domain/nutrients';
 import { TotalsBar } from '@/features/meals/ui/components/TotalsBar';
 import { Button } from '@/shared/ui/Button';
 import { formatCount, formatNumber } from '@/shared/utils/formatNumber';
 
-export function ReviewBar() {
-  const items = useMealDraftStore(({ draft }) => draft.items);
-  const openReview = useOpenReview();
+interface CollectedFoodsBarProps {
+  editor: DraftEditor;
+  doneLabel: string;
+  onDone: () => void;
+}
+
+export function CollectedFoodsBar({ editor, doneLabel, onDone }: CollectedFoodsBarProps) {
+  const items = useStore(editor.store, ({ draft }) => draft.items);
   const { kcal } = sumNutrients(items.map(getNutrients));
   return (
     <TotalsBar title={formatCount(items.length, 'food')} detail={`${formatNumber(kcal)} kcal`}>
-      <Button label="Review" onPress={openReview} />
+      <Button label={doneLabel} onPress={onDone} />
     </TotalsBar>
   );
 }
