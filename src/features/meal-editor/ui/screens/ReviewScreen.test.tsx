@@ -1,6 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { createFoodItem } from '@/features/meals/domain/foodItem';
+import { createUnitOptions } from '@/features/meals/domain/units';
 import { readMealsOnDate, saveMeal } from '@/features/meals/infrastructure/mealQueries';
+import * as draftItemCard from '@/features/meals/ui/components/DraftItemCard';
+import { readSavedMeals } from '@/features/saved-meals/infrastructure/savedMealQueries';
 import { createTestMeal } from '@dev/testing/createTestMeal';
 import {
   advanceTime,
@@ -110,4 +114,82 @@ test('a full disk shows a message and keeps the draft', async () => {
 
   expect(screen.getByText(/Your phone is out of storage/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('500');
+});
+
+test('typing in one row renders no other row', async () => {
+  const renderCard = jest.spyOn(draftItemCard, 'DraftItemCard');
+  const items = ['Soup', 'Bread', 'Apple'].map((name) => createFoodItem({ name, kcal: 100 }));
+  await renderApp({ seedJournal: (database) => saveMeal(database, createTestMeal({}, { items })) });
+  await pressButton(/^Soup/);
+  renderCard.mockClear();
+
+  fireEvent.changeText(within(screen.getByLabelText('Bread')).getByLabelText('Quantity'), '2');
+  await advanceTime();
+
+  expect(renderCard.mock.calls.map(([{ item }]) => item.name)).toEqual(['Bread']);
+  renderCard.mockRestore();
+});
+
+const MANY_PORTIONS = {
+  unit: 'cup',
+  gramsPerUnit: 200,
+  unitOptions: createUnitOptions('g', [
+    { label: '1 cup', amount: 200 },
+    { label: '1 bowl', amount: 400 },
+    { label: '1 can, prepared with water', amount: 500 },
+  ]),
+};
+
+test('shows the measured units and only the selected portion as chips', async () => {
+  await openMealEditor(MANY_PORTIONS);
+
+  const chips = within(screen.getByLabelText('Unit')).getAllByRole('radio');
+
+  expect(chips.map((chip) => chip.props.accessibilityLabel)).toEqual(['g', 'oz', 'cup']);
+});
+
+test('converts to a portion chosen from the list of units', async () => {
+  await openMealEditor(MANY_PORTIONS);
+
+  await pressButton('More units');
+  await pressControl('radio', '1 can, prepared with water (500 g)');
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('0.4');
+  expect(screen.getByRole('radio', { name: 'can, prepared with water' })).toBeChecked();
+});
+
+test('"Add another food" opens Search after a manual entry', async () => {
+  await renderApp();
+  await pressButton('Add lunch');
+  await pressControl('tab', 'Manual');
+  await fillFields({ Calories: '300' });
+  await pressButton('Review');
+
+  await pressButton('Add another food');
+
+  expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
+});
+
+test('"Save as meal" stores the foods under the typed name', async () => {
+  const { journal } = await openMealEditor();
+  await pressControl('checkbox', 'Save as meal');
+  await fillFields({ 'Meal name': 'Work lunch' });
+
+  await pressButton('Save lunch');
+
+  expect(await journal.runQuery(readSavedMeals)).toMatchObject([
+    { name: 'Work lunch', servingCount: 1, items: [{ name: 'Soup', kcal: 300 }] },
+  ]);
+});
+
+test('copies a meal to another date through Review and keeps the original', async () => {
+  const { readMeals } = await openMealEditor();
+  await pressButton('Copy to another date');
+  fireEvent(screen.getByTestId('dateTimePicker'), 'confirm', new Date('2027-01-12T12:00'));
+  await fillFields({ Quantity: '2' });
+
+  await pressButton('Save lunch');
+
+  expect(await readMeals('2027-01-12')).toMatchObject([{ items: [{ kcal: 600 }] }]);
+  expect(await readMeals('2027-01-10')).toMatchObject([{ items: [{ kcal: 300 }] }]);
 });

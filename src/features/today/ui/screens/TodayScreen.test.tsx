@@ -98,3 +98,21 @@ test('removing water is disabled at zero', async () => {
 
   expect(screen.getByRole('button', { name: 'Remove the last glass of water' })).toBeDisabled();
 });
+
+test('"Same as yesterday" repeats every meal of the slot', async () => {
+  await renderApp({
+    async seedJournal(database) {
+      await saveMeal(database, createTestMeal({}, { date: '2027-01-09' }));
+      await saveMeal(
+        database,
+        createTestMeal({ name: 'Apple', kcal: 95 }, { date: '2027-01-09', time: '13:00' }),
+      );
+    },
+  });
+
+  await pressButton('Same as yesterday: Soup, Apple');
+  await pressButton('Save lunch');
+
+  expect(await screen.findByLabelText('395 kcal eaten')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Same as yesterday/)).toBeNull();
+});
