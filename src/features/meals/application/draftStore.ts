@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { create, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { registerStoreReset } from '@/shared/utils/storeReset';
+
 import { createDraftItem, type DraftItem } from '../domain/draftItem';
 import type { FoodItem } from '../domain/foodItem';
 import type { ItemDraft } from '../domain/itemDraft';
@@ -38,6 +40,7 @@ export function createDraftStore<Draft extends ItemDraft>(storageKey: string, in
       skipHydration: true,
     }),
   );
+  registerStoreReset(store);
   const getItems = () => store.getState().draft.items;
   const updateDraft = (changes: Partial<Draft> | Partial<ItemDraft>) => {
     store.setState(({ draft }) => ({ draft: { ...draft, ...changes }, isDirty: true }));

@@ -42,6 +42,11 @@ export function sumNutrients(items: Nutrients[]): Totals {
   };
 }
 
+/** 4P + 4C + 9F in kcal. An unknown macro counts as 0. */
+export function getMacroEnergy({ proteinG, carbsG, fatG }: Pick<Nutrients, MacroKey>): number {
+  return 4 * (proteinG ?? 0) + 4 * (carbsG ?? 0) + 9 * (fatG ?? 0);
+}
+
 const ENERGY_TOLERANCE = 0.2;
 
 /** Returns the energy of the macros when it differs from `kcal` by more than 20%, else null. */
@@ -52,6 +57,6 @@ export function findMismatchedMacroEnergy({
   fatG,
 }: Nutrients): number | null {
   if (kcal === null || (proteinG === null && carbsG === null && fatG === null)) return null;
-  const macroEnergy = 4 * (proteinG ?? 0) + 4 * (carbsG ?? 0) + 9 * (fatG ?? 0);
+  const macroEnergy = getMacroEnergy({ proteinG, carbsG, fatG });
   return Math.abs(macroEnergy - kcal) > ENERGY_TOLERANCE * kcal ? macroEnergy : null;
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { getToday, type LocalDate } from '@/shared/utils/dates';
+import { registerStoreReset } from '@/shared/utils/storeReset';
 import { useToday } from '@/shared/utils/useToday';
 
 interface Selection {
@@ -11,6 +12,7 @@ interface Selection {
 export const useSelectionStore = create<{ selection: Selection | null }>(() => ({
   selection: null,
 }));
+registerStoreReset(useSelectionStore);
 
 /** A selection expires at midnight, so that a new day never opens on an old date. */
 function resolveDate(selection: Selection | null, today: LocalDate): LocalDate {

@@ -181,15 +181,15 @@ test('an unmatched code is dropped when the user visits Search', async () => {
   expect(await readProducts()).toEqual([]);
 });
 
-test('"Scan the label" selects the Label tab', async () => {
+test('"Scan the label" opens the Paywall over the Label tab for a free user', async () => {
   await renderScanner();
   await scanCode(UNKNOWN_CODE);
 
   await pressButton('Scan the label');
 
-  expect(
-    screen.getByRole('tab', { name: 'Label, AI', includeHiddenElements: true }),
-  ).toBeSelected();
+  expect(screen.getByRole('heading', { name: 'Full Access' })).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(screen.getByRole('tab', { name: 'Label, AI' })).toBeSelected();
 });
 
 test('turns the torch on', async () => {

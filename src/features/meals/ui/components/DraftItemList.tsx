@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -26,7 +27,11 @@ interface DraftItemRowProps {
 }
 
 /** Subscribes to one item, so that typing in it renders no other row. */
-function DraftItemRow({ editor, itemKey, isOnlyItem }: DraftItemRowProps) {
+const DraftItemRow = memo(function DraftItemRow({
+  editor,
+  itemKey,
+  isOnlyItem,
+}: DraftItemRowProps) {
   const item = useStore(editor.store, ({ draft }) =>
     draft.items.find(({ key }) => key === itemKey),
   );
@@ -39,7 +44,7 @@ function DraftItemRow({ editor, itemKey, isOnlyItem }: DraftItemRowProps) {
       onRemove={() => removeItemWithUndo(editor, item)}
     />
   );
-}
+});
 
 export function DraftItemList({ editor }: { editor: DraftEditor }) {
   const itemKeys = useStore(

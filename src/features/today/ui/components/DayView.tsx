@@ -7,12 +7,12 @@ import { MEAL_SLOTS } from '@/features/meals/domain/meal';
 import { ReflectionCard } from '@/features/reflections/ui/components/ReflectionCard';
 import { WaterCard } from '@/features/water/ui/components/WaterCard';
 import { WeightTile } from '@/features/weight/ui/components/WeightTile';
+import { HeaderDateButton } from '@/shared/ui/HeaderDateButton';
 import { HeroScreen } from '@/shared/ui/HeroScreen';
 import { QueryView } from '@/shared/ui/QueryView';
 import { parseLocalDate } from '@/shared/utils/dates';
-import { getRelativeDayName } from '@/shared/utils/formatDate';
+import { formatDate, getRelativeDayName } from '@/shared/utils/formatDate';
 
-import { DateButton } from './DateButton';
 import { SlotCard } from './SlotCard';
 import { SummaryCard } from './SummaryCard';
 import { WeekStrip, type DateSelectionProps } from './WeekStrip';
@@ -27,9 +27,12 @@ interface DayViewProps extends DateSelectionProps {
 export function DayView({ date, onSelect, hasBackButton, actions }: DayViewProps) {
   const day = useDay(date);
   const { width, fontScale } = useWindowDimensions();
+  const relativeDayName = getRelativeDayName(date);
+  // The title shows the weekday unless the day has a relative name.
+  const dateLabel = formatDate(date, relativeDayName ? 'long' : 'medium');
   const header = {
-    title: getRelativeDayName(date) ?? format(parseLocalDate(date), 'EEEE'),
-    subtitle: <DateButton date={date} onSelect={onSelect} />,
+    title: relativeDayName ?? format(parseLocalDate(date), 'EEEE'),
+    subtitle: <HeaderDateButton label={dateLabel} date={date} onSelect={onSelect} />,
     hasBackButton,
     actions,
     children: <WeekStrip date={date} onSelect={onSelect} />,
