@@ -20,7 +20,8 @@ pub struct Subscriber {
 impl Subscriber {
     /// `flags` are command-line flags of the `serve` subcommand.
     pub async fn new(pool: &PgPool, flags: &[&str]) -> Self {
-        let server = TestServer::new(pool, flags);
+        // Tesseract is slow while other tests occupy the cores.
+        let server = TestServer::new(pool, &[&["--label-timeout-seconds=80"], flags].concat());
         let token = server.create_subscriber_token().await;
         Self { server, token }
     }

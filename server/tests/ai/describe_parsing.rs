@@ -22,6 +22,9 @@ const CATALOG_ROWS: &str = r#"1,Banana,,,g,90,1,23,0.3,2.6,12,1 medium=120|1 lar
 14,Pistachios,,,g,560,20,27,45,10,8,1 handful=28
 15,"Cream, half and half",,,g,130,3,4,12,0,4,1 tbsp=15
 16,Banana,Example,,g,500,2,58,30,7,35,1 bag=30
+18,"Rice, dry",,,g,360,7,80,1,1,0,1 cup=185
+19,"Pancakes",,,g,230,6,28,10,1,6,1 pancake=40
+20,"Fish, salmon",,,g,200,22,0,12,0,0,1 fillet=150
 17,Choco spread,Example,,g,540,6,57,31,3,56,1 serving=15"#;
 
 /// Each case is a description and its expected result, with `?` before unmatched text.
@@ -130,6 +133,7 @@ async fn applies_sizes(pool: PgPool) {
         &[
             ("a large banana", "Banana 140"),
             ("small banana", "Banana 90"),
+            ("a large boiled egg", "Egg, boiled 50"),
         ],
     )
     .await;
@@ -156,6 +160,7 @@ async fn combines_two_amounts_of_one_food(pool: PgPool) {
         &pool,
         &[
             ("2 x 100g rice", "Rice, cooked 200"),
+            ("2 bananas, 90 g each", "Banana 180"),
             ("2 cups (300 g) rice", "Rice, cooked 300"),
             ("two 330 ml bottles of milk", "Milk 660"),
         ],
@@ -208,6 +213,7 @@ async fn omits_negated_ingredients(pool: PgPool) {
         &pool,
         &[
             ("coffee no sugar", "Coffee, black 240"),
+            ("I didn't have the toast, just jam", "Jam 20"),
             (
                 "coffee with no milk or sugar and a banana",
                 "Coffee, black 240; Banana 120",
@@ -232,6 +238,67 @@ async fn splits_an_unpunctuated_list(pool: PgPool) {
                 "Egg, scrambled 120; Toast, white 25; Coffee, black 240",
             ),
         ],
+    )
+    .await;
+}
+
+#[sqlx::test]
+async fn corrects_a_misspelling(pool: PgPool) {
+    assert_resolutions(&pool, &[("2 bannanas", "Banana 240")]).await;
+}
+
+#[sqlx::test]
+async fn distinguishes_uncooked_from_cooked(pool: PgPool) {
+    assert_resolutions(
+        &pool,
+        &[
+            ("50 g uncooked rice", "Rice, dry 50"),
+            ("50 g rice", "Rice, cooked 50"),
+        ],
+    )
+    .await;
+}
+
+#[sqlx::test]
+async fn matches_a_food_filed_under_its_class(pool: PgPool) {
+    assert_resolutions(&pool, &[("grilled salmon", "Fish, salmon 150")]).await;
+}
+
+#[sqlx::test]
+async fn assumes_a_splash_of_milk_only_in_a_hot_drink(pool: PgPool) {
+    assert_resolutions(
+        &pool,
+        &[
+            (
+                "coffee with sugar and milk",
+                "Coffee, black 240; Sugar 4; Milk 30",
+            ),
+            ("toast with milk", "Toast, white 25; Milk 240"),
+        ],
+    )
+    .await;
+}
+
+#[sqlx::test]
+async fn counts_the_last_noun_of_a_compound(pool: PgPool) {
+    assert_resolutions(&pool, &[("3 banana pancakes", "Pancakes 120; ?banana")]).await;
+}
+
+#[sqlx::test]
+async fn returns_foods_past_the_lookup_limit_as_unmatched(pool: PgPool) {
+    let expected = format!("{}?jam", "Jam 20; ".repeat(80));
+
+    assert_resolutions(&pool, &[(&"jam,".repeat(81), &expected)]).await;
+}
+
+#[sqlx::test]
+async fn counts_measured_ingredients_instead_of_their_dish(pool: PgPool) {
+    assert_resolutions(
+        &pool,
+        &[(
+            "pancakes made from a banana and 2 boiled eggs",
+            "Banana 120; Egg, boiled 100",
+        )],
     )
     .await;
 }

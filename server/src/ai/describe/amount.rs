@@ -10,6 +10,8 @@ pub struct Amount {
     pub count: Option<f64>,
     pub size: Option<Size>,
     pub unit: Option<Unit>,
+    /// Whether `each` follows, as in `2 burgers, 150 g each`.
+    pub is_per_item: bool,
 }
 
 const SMALL_NUMBER_WORDS: [&str; 19] = [
@@ -207,7 +209,13 @@ impl Cursor<'_> {
         if unit.is_some() {
             count = count.map(|whole| whole + self.read_added_fraction().unwrap_or(0.0));
         }
-        let amount = Amount { count, size, unit };
+        let is_per_item = unit.is_some() && self.read_any(&["each"]).is_some();
+        let amount = Amount {
+            count,
+            size,
+            unit,
+            is_per_item,
+        };
         (amount != Amount::default()).then_some(amount)
     }
 }
@@ -220,7 +228,11 @@ pub fn parse_amount(tokens: &[Token]) -> Option<(Amount, usize)> {
 }
 
 impl Amount {
-    pub fn has_exact_unit(&self) -> bool {
+    pub fn is_total_size(&self) -> bool {
+        self.has_exact_unit() && !self.is_per_item
+    }
+
+    fn has_exact_unit(&self) -> bool {
         self.unit.is_some_and(|unit| !unit.is_household)
     }
 
@@ -231,7 +243,7 @@ impl Amount {
         }
         // The size after `2 cans` is that of one can; the size after `2 slices` is the total.
         let is_package = |unit: Unit| matches!(unit.label, "can" | "bottle");
-        if next.has_exact_unit() && self.unit.is_some_and(|unit| !is_package(unit)) {
+        if next.is_total_size() && self.unit.is_some_and(|unit| !is_package(unit)) {
             return next;
         }
         Self {
@@ -242,6 +254,7 @@ impl Amount {
                 .reduce(|a, b| a * b),
             size: next.size.or(self.size),
             unit: next.unit.or(self.unit),
+            is_per_item: false,
         }
     }
 }

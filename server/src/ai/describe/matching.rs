@@ -3,157 +3,225 @@
 use itertools::Itertools;
 use sqlx::PgPool;
 
-use super::{
-    vocabulary::{CLASS_STEMS, CONNECTORS, NEUTRAL_STEMS, OPTIONAL_WORDS, SYNONYMS},
-    words::{contains_word, get_stem, is_misspelling, split_stems},
+use super::vocabulary::{
+    CLASS_TERMS, CONNECTORS, OPTIONAL_WORDS, UNCOOKED_WORDS, USUAL_MEANINGS, contains_word,
 };
-use crate::foods::{food::Food, search::search_foods};
+use crate::foods::{
+    search::{
+        FoodMatch, find_food_matches,
+        name_analysis::{NameTerm, Role, analyze_name},
+    },
+    terms::{extract_terms, split_words},
+};
 
-const SEARCH_LIMIT: i64 = 25;
+const SEARCH_LIMIT: i64 = 12;
+/// Added to the search penalty of a food that matches only a simplified name.
+const FALLBACK_NAME_PENALTY: f64 = 1.0;
+const UNMATCHED_REMARK_PENALTY: f64 = 1.0;
 
-// A match's cost is the sum of these; the lowest cost wins.
-const SEARCH_RANK_COST: f64 = 0.25;
-const VARIANT_WORD_COST: f64 = 1.0;
-const CLASS_WORD_COST: f64 = 1.5;
-const MISSING_OPTIONAL_WORD_COST: f64 = 3.0;
-const MISSPELLING_COST: f64 = 8.0;
-const BRAND_COST: f64 = 20.0;
-
-#[derive(Clone, Copy, PartialEq)]
+#[derive(Clone, Copy)]
 pub enum MatchScope {
-    AnyFood,
-    /// For names that may be accidental, since some product is named after almost every word.
-    UnbrandedFood,
-    /// An unbranded food whose name joins its ingredients with a connector.
+    /// The words are a whole name.
+    Name,
+    /// The words are part of a phrase and may be no name at all. Some product, alias or typo
+    /// correction matches almost any word, so only a literal match with a generic food counts.
+    Fragment,
+    /// The words contain a connector, so they may be one dish or several foods.
     Dish,
 }
 
-/// Replaces everyday names with the catalog's wording.
-fn apply_synonyms(words: &[&str]) -> String {
-    let stems = words.iter().map(|word| get_stem(word)).collect_vec();
-    let mut output = Vec::new();
-    let mut index = 0;
-    while index < words.len() {
-        let synonym = SYNONYMS.iter().find_map(|(name, replacement)| {
-            let name_length = name.split(' ').count();
-            let is_match = name.split(' ').eq(stems[index..].iter().take(name_length));
-            is_match.then_some((*replacement, name_length))
-        });
-        let (text, word_count) = synonym.unwrap_or((words[index], 1));
-        output.push(text);
-        index += word_count;
-    }
-    output.join(" ")
+/// Relates the words of a result's name to the words that the search matched.
+struct MatchEvidence<'a> {
+    food_match: &'a FoodMatch,
+    name_terms: Vec<NameTerm>,
 }
 
-fn list_required_words(name: &str) -> String {
-    name.split(' ')
-        .filter(|word| !contains_word(OPTIONAL_WORDS, word))
-        .join(" ")
-}
-
-fn is_same_word(typed: &str, word: &str) -> bool {
-    typed == word || is_misspelling(typed, word)
-}
-
-/// Returns the cost of the words in `food`'s head noun that `typed_stems` lacks.
-///
-/// The head ends at the first comma, parenthesis or connector. `None` means that it names another
-/// food, as `Soup, tomato` does for `tomato`.
-fn compute_head_cost(food: &Food, typed_stems: &[String]) -> Option<f64> {
-    let is_typed = |stem: &str| typed_stems.iter().any(|typed| is_same_word(typed, stem));
-    let head_stems = split_stems(food.name.split([',', '(']).next()?);
-    let brand_stems = split_stems(food.brand.as_deref().unwrap_or_default());
-    let head = head_stems
-        .split(|stem| matches!(stem.as_str(), "with" | "on" | "in"))
-        .next()?;
-    head.split(|stem| stem == "or")
-        .filter_map(|alternative| {
-            let missing_stems = alternative.iter().filter(|stem| {
-                !is_typed(stem)
-                    && !contains_word(NEUTRAL_STEMS, stem)
-                    && !brand_stems.contains(stem)
-            });
-            missing_stems
-                .map(|stem| {
-                    let is_implied =
-                        contains_word(CLASS_STEMS, stem) || contains_word(OPTIONAL_WORDS, stem);
-                    (is_implied && food.brand.is_none()).then_some(CLASS_WORD_COST)
-                })
-                .sum::<Option<f64>>()
-        })
-        .min_by(f64::total_cmp)
-}
-
-/// Returns `None` unless `food` is a confident match for `name`.
-fn compute_match_cost(food: &Food, name: &str, scope: MatchScope) -> Option<f64> {
-    let name_stems = split_stems(&food.name);
-    let is_in_scope = match scope {
-        MatchScope::AnyFood => true,
-        MatchScope::UnbrandedFood => food.brand.is_none(),
-        MatchScope::Dish => {
-            food.brand.is_none()
-                && name_stems
-                    .iter()
-                    .any(|stem| contains_word(CONNECTORS, stem))
+impl<'a> MatchEvidence<'a> {
+    fn new(food_match: &'a FoodMatch) -> Self {
+        // `Hot chocolate / cocoa` lists alternatives.
+        let name_terms = analyze_name(&food_match.food.name.replace(" / ", " or "));
+        Self {
+            food_match,
+            name_terms,
         }
-    };
-    if !is_in_scope {
-        return None;
     }
-    let brand_stems = split_stems(food.brand.as_deref().unwrap_or_default());
-    let food_stems = || name_stems.iter().chain(&brand_stems);
-    let typed_stems = split_stems(name);
-    let mut cost = compute_head_cost(food, &typed_stems)?;
-    for typed in &typed_stems {
-        cost += if food_stems().contains(typed) || contains_word(CONNECTORS, typed) {
-            0.0
-        } else if contains_word(OPTIONAL_WORDS, typed) {
-            MISSING_OPTIONAL_WORD_COST
-        } else if food_stems().any(|stem| is_misspelling(typed, stem)) {
-            MISSPELLING_COST
-        } else {
-            return None;
+
+    fn is_matched(&self, name_term: &NameTerm) -> bool {
+        let mut terms = [&name_term.term]
+            .into_iter()
+            .chain(&name_term.alternative_term);
+        terms.any(|term| self.food_match.matched_terms.contains(term))
+    }
+
+    fn find_head_noun(&self) -> Option<&NameTerm> {
+        self.name_terms
+            .iter()
+            .find(|term| term.role == Role::HeadNoun)
+    }
+
+    /// False for `Soup, tomato` as a match of `tomato`.
+    fn is_head_noun_matched(&self) -> bool {
+        // In `Egg omelet or scrambled egg`, the word before `or` is a head noun too.
+        let is_alternative_noun = |(modifier, term): (&NameTerm, &NameTerm)| {
+            modifier.alternative_term.is_none()
+                && term.is_in_head()
+                && term.alternative_term.is_some()
+                && self.is_matched(term)
         };
+        self.find_head_noun()
+            .is_some_and(|noun| self.is_matched(noun))
+            || self
+                .name_terms
+                .iter()
+                .tuple_windows()
+                .any(is_alternative_noun)
     }
-    let variant_word_count = name_stems
-        .iter()
-        .filter(|stem| !contains_word(NEUTRAL_STEMS, stem))
-        .filter(|stem| !typed_stems.iter().any(|typed| is_same_word(typed, stem)))
-        .count();
-    let brand_cost = if food.brand.is_some() {
-        BRAND_COST
-    } else {
-        0.0
-    };
-    Some(cost + brand_cost + VARIANT_WORD_COST * variant_word_count as f64)
+
+    /// True for `Fish, salmon` as a match of `salmon`, and for `Pesto sauce` as one of `pesto`.
+    fn is_head_noun_implied(&self) -> bool {
+        self.find_head_noun()
+            .is_some_and(|noun| contains_word(CLASS_TERMS, &noun.term))
+            && self.name_terms.iter().any(|term| {
+                matches!(term.role, Role::HeadModifier | Role::Detail) && self.is_matched(term)
+            })
+    }
+
+    /// True if every word is matched, apart from those that `is_exempt` accepts.
+    fn is_name_matched(&self, is_exempt: impl Fn(&NameTerm) -> bool) -> bool {
+        self.name_terms.iter().all(|term| {
+            self.is_matched(term) || is_exempt(term) || contains_word(OPTIONAL_WORDS, &term.term)
+        })
+    }
+
+    fn is_brand_matched(&self) -> bool {
+        let terms = extract_terms(self.food_match.food.brand.as_deref().unwrap_or_default());
+        !terms.is_empty()
+            && terms
+                .iter()
+                .all(|term| self.food_match.matched_terms.contains(term))
+    }
+
+    /// True for `Coffee, no sugar` as a match of `coffee with sugar`.
+    fn is_negated_term_matched(&self) -> bool {
+        (self.name_terms.iter()).any(|term| term.role == Role::Negated && self.is_matched(term))
+    }
+
+    /// True for `Hamburger (McDonalds)` as a match of `hamburger`.
+    fn has_unmatched_remark(&self) -> bool {
+        self.food_match.food.name.ends_with(')')
+            && self
+                .name_terms
+                .last()
+                .is_some_and(|term| !self.is_matched(term))
+    }
+
+    fn is_confident(&self, scope: MatchScope) -> bool {
+        let FoodMatch {
+            is_generic,
+            alias_match_count,
+            corrected_word_count,
+            food,
+            ..
+        } = self.food_match;
+        let is_literal = *alias_match_count == 0 && *corrected_word_count == 0;
+        let is_same_food =
+            self.is_head_noun_matched() || (is_literal && self.is_head_noun_implied());
+        // One word can be another name for a food, but several may match unrelated aliases.
+        let is_single_alias = (
+            *alias_match_count,
+            *corrected_word_count,
+            self.food_match.matched_terms.len(),
+        ) == (1, 0, 1);
+        match (scope, is_generic) {
+            (MatchScope::Name, true) => is_same_food || is_single_alias,
+            (MatchScope::Name, false) => {
+                is_literal
+                    && (self.is_name_matched(|term| !term.is_in_head()) || self.is_brand_matched())
+            }
+            (MatchScope::Fragment, true) => is_literal && is_same_food,
+            (MatchScope::Dish, true) => {
+                self.is_head_noun_matched()
+                    && !self.is_negated_term_matched()
+                    && split_words(&food.name)
+                        .iter()
+                        .any(|word| contains_word(CONNECTORS, word))
+                    && self
+                        .is_name_matched(|term| term.role == Role::Negated || term.term == "made")
+            }
+            (MatchScope::Fragment | MatchScope::Dish, false) => false,
+        }
+    }
 }
 
-/// Returns the catalog's confident matches for `words`, best first.
-pub async fn find_matching_foods(
+async fn search_confident_matches(
     pool: &PgPool,
-    words: &[&str],
+    name: &str,
     scope: MatchScope,
-) -> sqlx::Result<Vec<Food>> {
-    let mut matches = Vec::new();
-    for name in [apply_synonyms(words), words.join(" ")].into_iter().dedup() {
-        let required_words = list_required_words(&name);
-        if required_words.is_empty() {
-            continue;
+) -> sqlx::Result<Vec<FoodMatch>> {
+    let matches = find_food_matches(pool, name, SEARCH_LIMIT).await?;
+    let confident_matches = matches.into_iter().filter_map(|mut food_match| {
+        let evidence = MatchEvidence::new(&food_match);
+        let is_confident = evidence.is_confident(scope);
+        if evidence.has_unmatched_remark() {
+            food_match.penalty += UNMATCHED_REMARK_PENALTY;
         }
-        for query in [&name, &required_words].into_iter().dedup() {
-            let query = query
-                .split(' ')
-                .filter(|word| !contains_word(CONNECTORS, word))
-                .map(get_stem)
-                .join(" ");
-            let foods = search_foods(pool, &query, SEARCH_LIMIT).await?;
-            matches.extend(foods.into_iter().enumerate().filter_map(|(rank, food)| {
-                let cost = compute_match_cost(&food, &name, scope)?;
-                Some((cost + SEARCH_RANK_COST * rank as f64, food))
-            }));
+        is_confident.then_some(food_match)
+    });
+    Ok(confident_matches.collect())
+}
+
+/// Returns the catalog's confident matches for `name`, which is lowercase and single-spaced.
+pub async fn find_confident_matches(
+    pool: &PgPool,
+    name: &str,
+    scope: MatchScope,
+) -> sqlx::Result<Vec<FoodMatch>> {
+    let required_name = name
+        .split(' ')
+        .filter(|word| !contains_word(OPTIONAL_WORDS, word))
+        .join(" ");
+    if required_name.is_empty() {
+        return Ok(Vec::new());
+    }
+    if let Some((_, usual_meaning)) = USUAL_MEANINGS
+        .iter()
+        .find(|(names, _)| names.split('|').contains(name))
+    {
+        let matches = search_confident_matches(pool, usual_meaning, MatchScope::Name).await?;
+        if !matches.is_empty() {
+            return Ok(matches);
         }
     }
-    matches.sort_by(|a, b| a.0.total_cmp(&b.0));
-    Ok(matches.into_iter().map(|(_, food)| food).collect())
+    let mut matches = search_confident_matches(pool, name, scope).await?;
+    for fallback_name in list_fallback_names(&required_name).filter(|fallback| fallback != name) {
+        if matches
+            .iter()
+            .any(|food_match| food_match.is_generic && food_match.alias_match_count == 0)
+        {
+            break;
+        }
+        for mut food_match in search_confident_matches(pool, &fallback_name, scope).await? {
+            food_match.penalty += FALLBACK_NAME_PENALTY;
+            matches.push(food_match);
+        }
+    }
+    Ok(matches)
+}
+
+/// Returns `required_name` with each of the catalog's words for "uncooked", if it has such a word.
+fn list_fallback_names(required_name: &str) -> impl Iterator<Item = String> {
+    let replace_with = |replacement: &'static str| {
+        (required_name.split(' '))
+            .map(|word| {
+                if UNCOOKED_WORDS.contains(&word) {
+                    replacement
+                } else {
+                    word
+                }
+            })
+            .join(" ")
+    };
+    [replace_with("dry"), replace_with("raw")]
+        .into_iter()
+        .dedup()
 }

@@ -6,8 +6,8 @@ mod phrases;
 mod portions;
 mod resolver;
 mod tokens;
+mod unit_portion;
 mod units;
 mod vocabulary;
-mod words;
 
 pub use resolver::{Mention, resolve_description, resolve_weighed_food};

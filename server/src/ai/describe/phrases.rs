@@ -8,9 +8,9 @@ use super::{
     units::find_unit,
     vocabulary::{
         CONNECTORS, FILLER_WORDS, LOCATION_PREPOSITIONS, NEGATED_MODIFIERS, NEGATIONS,
-        OPTIONAL_WORDS, PREPARATION_WORDS, SEPARATOR_WORDS, TRAILING_UNITS,
+        OPTIONAL_WORDS, PREPARATION_WORDS, SEPARATOR_WORDS, SMALL_ADDITIONS, TRAILING_UNITS,
+        contains_word,
     },
-    words::contains_word,
 };
 
 #[derive(Clone, Debug, Default)]
@@ -103,7 +103,8 @@ impl Phrase {
         self.span.end = span.end;
         self.amount = Some(match self.amount {
             // The weight in `2 eggs (100 g)` is the total, whereas `100 g rice x2` multiplies.
-            Some(previous) if !amount.has_exact_unit() => amount.combine_adjacent(previous),
+            Some(previous) if amount.is_per_item => previous.combine_adjacent(amount),
+            Some(previous) if !amount.is_total_size() => amount.combine_adjacent(previous),
             _ => amount,
         });
     }
@@ -121,6 +122,24 @@ impl Phrase {
                 ..amount
             });
         }
+    }
+
+    fn ends_with_any(&self, words: &str) -> bool {
+        self.words
+            .last()
+            .is_some_and(|word| contains_word(words, word.as_word()))
+    }
+
+    /// Returns whether the count belongs to the last word, as in `2 banana pancakes`.
+    pub fn is_counted_compound(&self) -> bool {
+        let is_counted = self
+            .amount
+            .is_some_and(|amount| amount.unit.is_none() && amount.count > Some(1.0));
+        let first_plural_index = self
+            .words
+            .iter()
+            .position(|word| word.as_word().ends_with('s'));
+        is_counted && first_plural_index == self.words.len().checked_sub(1)
     }
 
     /// Returns whether this phrase only refines the previous one, as in `eggs, scrambled`.
@@ -163,6 +182,12 @@ fn count_excluded_tokens(tokens: &[Token]) -> usize {
     token_count
 }
 
+/// Returns whether `tokens` begin like `made of 2 bananas`.
+fn starts_ingredient_list(tokens: &[Token]) -> bool {
+    matches!(tokens, [verb, preposition, rest @ ..]
+        if verb.as_word() == "made" && contains_word("of from", preposition.as_word()) && parse_amount(rest).is_some())
+}
+
 fn split_segments(mut tokens: &[Token]) -> Vec<Segment> {
     let mut segments = Vec::new();
     let mut segment = Segment::default();
@@ -173,6 +198,9 @@ fn split_segments(mut tokens: &[Token]) -> Vec<Segment> {
         if let Some((amount, amount_token_count)) = parse_amount(tokens) {
             token_count = amount_token_count;
             segment.push_amount(amount, token.span.start..tokens[token_count - 1].span.end);
+        } else if starts_ingredient_list(tokens) {
+            // The ingredients replace the dish, which would otherwise count twice.
+            (segment, token_count) = (Segment::default(), 2);
         } else if contains_word(CONNECTORS, word) {
             segments.push(std::mem::take(&mut segment));
             segment.connector = Some(token.clone());
@@ -185,6 +213,23 @@ fn split_segments(mut tokens: &[Token]) -> Vec<Segment> {
     }
     segments.push(segment);
     segments
+}
+
+/// Gives the milk in `coffee with milk` the amount of a splash instead of a glass.
+fn assume_small_additions(chain: &mut [Phrase]) {
+    for (foods, additions, unit_label) in SMALL_ADDITIONS {
+        let first_index = (1..chain.len()).find(|&index| {
+            chain[index].connector.as_ref().map(Token::as_word) == Some("with")
+                && chain[index - 1].ends_with_any(foods)
+        });
+        let accompaniments = chain.iter_mut().skip(first_index.unwrap_or(usize::MAX));
+        for phrase in accompaniments.filter(|phrase| phrase.ends_with_any(additions)) {
+            phrase.amount.get_or_insert(Amount {
+                unit: find_unit(unit_label),
+                ..Amount::default()
+            });
+        }
+    }
 }
 
 pub fn parse_phrases(text: &str) -> Vec<Phrase> {
@@ -205,7 +250,7 @@ pub fn parse_phrases(text: &str) -> Vec<Phrase> {
                     _,
                 ) => {}
                 (Some(amount), Some(previous))
-                    if follows_separator && previous.amount.is_none() =>
+                    if follows_separator && (previous.amount.is_none() || amount.is_per_item) =>
                 {
                     previous.append_amount(amount, phrase.span);
                 }
@@ -216,5 +261,8 @@ pub fn parse_phrases(text: &str) -> Vec<Phrase> {
             }
         }
     }
+    phrases
+        .chunk_by_mut(|_, next| next.connector.is_some())
+        .for_each(assume_small_additions);
     phrases
 }

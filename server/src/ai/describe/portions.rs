@@ -1,143 +1,87 @@
 //! Converts a parsed amount to a measure of one catalog food.
 
+use std::cmp::Reverse;
+
 use itertools::Itertools;
 
 use super::{
-    amount::{Amount, parse_amount},
-    tokens::tokenize_text,
-    units::{FLUID_OUNCE, Magnitude, OUNCE, Size, Unit, find_unit},
-    words::{contains_word, split_stems},
+    amount::Amount,
+    unit_portion::{PieceKind, UnitPortion},
+    units::{FLUID_OUNCE, Magnitude, OUNCE, PIECE, Unit},
+    vocabulary::contains_word,
 };
 use crate::{
     ai::item::Measure,
     foods::food::{BaseUnit, Food, Portion},
 };
 
-/// Portion nouns that mean one item of a food, in order of preference.
-const PIECE_STEMS: &str =
-    "fruit nut berry whole item slice piece link patty fillet bar medium regular";
-
+/// The catalog's label for the amount that people typically eat.
+const TYPICAL_PORTION_LABEL: &str = "1 serving";
 /// A larger count of a food with no per-piece portion means pieces, such as `20 pistachios`.
-const MAX_SERVING_COUNT: f64 = 6.0;
+const MAX_SERVING_COUNT: f64 = 3.0;
+/// These hold one serving of a food that has no volume.
+const VESSEL_LABELS: &str = "bowl plate glass mug can bottle";
 
-/// A catalog portion reduced to a count of one, so `2 tbsp` of 30 g becomes `tbsp` of 15 g.
-struct UnitPortion {
-    label: String,
-    size: f64,
-    /// Stems of the label, without any parenthesized remark.
-    stems: Vec<String>,
-    /// The unit that the label begins with.
-    unit: Option<Unit>,
-}
-
-impl UnitPortion {
-    fn new(portion: &Portion) -> Self {
-        let amount = parse_amount(&tokenize_text(&portion.label)).map(|(amount, _)| amount);
-        let (count, label) = match portion.label.split_once(' ') {
-            Some((number, rest)) => match parse_amount(&tokenize_text(number)) {
-                Some((
-                    Amount {
-                        count: Some(count),
-                        unit: None,
-                        ..
-                    },
-                    _,
-                )) if count > 0.0 => (count, rest),
-                _ => (1.0, portion.label.as_str()),
-            },
-            None => (1.0, portion.label.as_str()),
-        };
-        Self {
-            label: label.to_owned(),
-            size: portion.amount / count,
-            stems: split_stems(label.split('(').next().unwrap_or(label)),
-            unit: amount.and_then(|amount| amount.unit),
-        }
-    }
-
-    fn has_stem(&self, stem: &str) -> bool {
-        self.stems.iter().any(|own_stem| own_stem == stem)
-    }
-
-    fn has_unit(&self, unit: Unit) -> bool {
-        self.unit == Some(unit) || self.stems.iter().any(|stem| find_unit(stem) == Some(unit))
-    }
-
-    /// Returns whether the portion is a fixed mass or volume rather than a piece of the food.
-    fn is_standard_measure(&self) -> bool {
-        self.unit
-            .is_some_and(|unit| !unit.is_household || matches!(unit.label, "cup" | "tbsp" | "tsp"))
-    }
-
-    /// Lower for the portion that a person means when they give no size.
-    fn rank_typicality(&self) -> u8 {
-        let has_any = |list| self.stems.iter().any(|stem| contains_word(list, stem));
-        if has_any("yield guideline dry unpopped melted") {
-            3
-        } else if has_any("medium regular nf") {
-            0
-        } else if has_any(
-            "small large mini miniature baby bite tiny jumbo extra thin thick fun king size",
-        ) {
-            2
-        } else {
-            1
-        }
-    }
-}
-
-struct FoodPortions<'a> {
+pub struct PortionSelector<'a> {
     food: &'a Food,
+    amount: Amount,
+    /// The terms by which the description names the food.
+    name_terms: Vec<String>,
+    typical_portion: &'a Portion,
+    /// In ascending order of difference from `typical_portion`.
     portions: Vec<UnitPortion>,
-    size: Option<Size>,
 }
 
-impl FoodPortions<'_> {
-    fn find_portion(&self, predicate: impl Fn(&UnitPortion) -> bool) -> Option<&UnitPortion> {
-        let has_size =
-            |portion: &UnitPortion| self.size.is_some_and(|size| portion.has_stem(size.label));
-        self.portions
-            .iter()
-            .filter(|portion| predicate(portion))
-            .min_by_key(|portion| {
-                (
-                    !has_size(portion),
-                    portion.rank_typicality(),
-                    portion.size != self.food.serving.amount,
-                )
-            })
+impl<'a> PortionSelector<'a> {
+    pub fn new(food: &'a Food, amount: Amount, name_terms: Vec<String>) -> Self {
+        let typical_portion = (food.portions.iter())
+            .find(|portion| portion.label == TYPICAL_PORTION_LABEL)
+            .unwrap_or(&food.serving);
+        let get_difference =
+            |portion: &UnitPortion| (portion.size / typical_portion.amount).ln().abs();
+        let portions = (food.portions.iter().map(UnitPortion::new))
+            .sorted_by(|first, second| get_difference(first).total_cmp(&get_difference(second)))
+            .collect();
+        Self {
+            food,
+            amount,
+            name_terms,
+            typical_portion,
+            portions,
+        }
     }
 
-    fn find_piece(&self, name_stems: &[String]) -> Option<&UnitPortion> {
-        let size_label = self.size.map(|size| size.label);
-        let name_stems = name_stems.iter().map(String::as_str);
-        name_stems
-            .chain(size_label)
-            .chain(PIECE_STEMS.split(' '))
-            .find_map(|stem| {
-                self.find_portion(|portion| {
-                    portion.has_stem(stem)
-                        && !portion.is_standard_measure()
-                        && portion.rank_typicality() < 3
-                })
-            })
+    /// Returns `None` if the food has no portion or density that converts the amount.
+    pub fn measure_amount(&self) -> Option<Measure> {
+        match self.amount {
+            Amount {
+                unit: Some(OUNCE), ..
+            } if self.is_drink() => self.measure_units(FLUID_OUNCE),
+            Amount {
+                unit: Some(unit), ..
+            } => self.measure_units(unit),
+            _ => self.measure_pieces(),
+        }
     }
 
-    /// Returns the food's base units in one millilitre.
-    fn find_density(&self) -> Option<f64> {
-        if self.food.unit == BaseUnit::Ml {
-            return Some(1.0);
-        }
-        let portion = self.find_portion(|portion| {
-            portion.is_standard_measure()
-                && portion
-                    .unit
-                    .is_some_and(|unit| matches!(unit.magnitude, Magnitude::Millilitres(_)))
-        })?;
-        match portion.unit?.magnitude {
-            Magnitude::Millilitres(millilitres) => Some(portion.size / millilitres),
-            _ => None,
-        }
+    /// Returns whether the food lacks a portion for the stated piece, size or household unit.
+    pub fn is_approximate(&self) -> bool {
+        let portion = match self.amount.unit {
+            Some(unit) if !unit.is_household => return false,
+            Some(unit) => self.find_unit_portion(unit),
+            None if self.amount.count.is_none() || self.is_drink() => self.portions.first(),
+            None => self.find_piece(),
+        };
+        let is_resized = self.amount.size.is_some_and(|size| size.factor != 1.0)
+            && !self
+                .portions
+                .iter()
+                .any(|portion| self.has_stated_size(portion));
+        portion.is_none() || is_resized
+    }
+
+    fn get_count(&self) -> f64 {
+        self.amount.count.unwrap_or(1.0)
     }
 
     fn is_drink(&self) -> bool {
@@ -145,86 +89,123 @@ impl FoodPortions<'_> {
             || self
                 .portions
                 .iter()
-                .any(|portion| portion.has_unit(FLUID_OUNCE))
+                .any(|portion| portion.unit == Some(FLUID_OUNCE))
     }
 
-    /// Applies the stated size, unless the portion already has it.
-    fn create_measure(&self, count: f64, label: &str, unit_size: f64) -> Measure {
-        match self
+    fn has_stated_size(&self, portion: &UnitPortion) -> bool {
+        self.amount
             .size
-            .filter(|size| !label.contains(size.label) && size.factor != 1.0)
+            .is_some_and(|size| portion.has_term(size.label) && !portion.has_term("extra"))
+    }
+
+    fn find_unit_portion(&self, unit: Unit) -> Option<&UnitPortion> {
+        let is_piece = unit.magnitude == Magnitude::Piece;
+        let find_portion = |unit: Unit| {
+            let portions = self
+                .portions
+                .iter()
+                .filter(|portion| portion.has_unit(unit));
+            portions.min_by_key(|portion| {
+                (
+                    portion.is_unprepared(),
+                    unit.is_standard_measure() && portion.unit != Some(unit),
+                    !self.has_stated_size(portion),
+                    // The typical amount is often several pieces, so it does not indicate their size.
+                    is_piece && portion.has_unusual_size(),
+                )
+            })
+        };
+        find_portion(unit).or_else(|| find_portion(PIECE).filter(|_| unit.label == "slice"))
+    }
+
+    /// Returns the portion that stands for one of the food.
+    fn find_piece(&self) -> Option<&UnitPortion> {
+        let is_counted = self.amount.count.is_some() && !self.is_drink();
+        let pieces = self.portions.iter().filter_map(|portion| {
+            let kind = portion.classify_piece(&self.name_terms)?;
+            // `a ham` is a serving, but `3 ham` are slices.
+            let is_meant = is_counted && (kind == PieceKind::WholeItem || self.get_count() > 1.0);
+            (is_meant || self.has_stated_size(portion)).then_some((portion, kind))
+        });
+        let best_piece = pieces.min_by_key(|(portion, kind)| {
+            let name_term_count = self
+                .name_terms
+                .iter()
+                .filter(|term| portion.has_term(term))
+                .count();
+            (
+                !self.has_stated_size(portion),
+                *kind,
+                portion.has_unusual_size(),
+                Reverse(name_term_count),
+            )
+        });
+        best_piece.map(|(portion, _)| portion)
+    }
+
+    /// Returns the food's base units in one millilitre.
+    fn find_density(&self) -> Option<f64> {
+        if self.food.unit == BaseUnit::Ml {
+            return Some(1.0);
+        }
+        (self.portions.iter())
+            .filter(|portion| !portion.is_unprepared())
+            .find_map(|portion| Some(portion.size / portion.get_millilitres()?))
+    }
+
+    /// Applies the stated size, unless `label` already has it.
+    fn create_measure(&self, qty: f64, label: &str, unit_size: f64) -> Measure {
+        // The catalog's unsized egg is a large one.
+        let label_with_size = if label == "egg" { "large egg" } else { label };
+        match (self.amount.size)
+            .filter(|size| size.factor != 1.0 && !label_with_size.contains(size.label))
         {
             Some(size) => {
-                let noun = label.replace("medium", "").replace("regular", "");
-                let sized_label = [size.label]
-                    .into_iter()
-                    .chain(noun.split_whitespace())
-                    .join(" ");
-                Measure::new(count, &sized_label, unit_size * size.factor)
+                let nouns = label
+                    .split(' ')
+                    .filter(|word| !contains_word("medium regular or", word));
+                let sized_label = [size.label].into_iter().chain(nouns).join(" ");
+                Measure::new(qty, &sized_label, unit_size * size.factor)
             }
-            None => Measure::new(count, label, unit_size),
+            None => Measure::new(qty, label, unit_size),
         }
     }
 
-    fn measure_portion(&self, count: f64, portion: &UnitPortion) -> Measure {
-        self.create_measure(count, &portion.label, portion.size)
+    fn measure_portion(&self, portion: &UnitPortion) -> Measure {
+        self.create_measure(self.get_count(), &portion.label, portion.size)
     }
 
-    fn measure_servings(&self, count: f64) -> Option<Measure> {
-        let serving = UnitPortion::new(&self.food.serving);
-        let qty = count * self.food.serving.amount / serving.size;
-        (count <= MAX_SERVING_COUNT).then(|| self.measure_portion(qty, &serving))
+    fn measure_servings(&self) -> Option<Measure> {
+        let serving = UnitPortion::new(self.typical_portion);
+        let qty = self.get_count() * self.typical_portion.amount / serving.size;
+        (self.get_count() <= MAX_SERVING_COUNT || self.is_drink())
+            .then(|| self.create_measure(qty, &serving.label, serving.size))
     }
 
-    fn measure_pieces(&self, count: f64, name_stems: &[String]) -> Option<Measure> {
-        match self.find_piece(name_stems) {
-            Some(portion) => Some(self.measure_portion(count, portion)),
-            None => self.measure_servings(count),
-        }
+    fn measure_pieces(&self) -> Option<Measure> {
+        let piece = self
+            .find_piece()
+            .map(|portion| self.measure_portion(portion));
+        piece.or_else(|| self.measure_servings())
     }
 
-    fn measure_units(&self, count: f64, unit: Unit, name_stems: &[String]) -> Option<Measure> {
-        let unit = if unit == OUNCE && self.is_drink() {
-            FLUID_OUNCE
-        } else {
-            unit
-        };
-        if unit.is_household
-            && let Some(portion) = self.find_portion(|portion| portion.has_unit(unit))
-        {
-            return Some(self.measure_portion(count, portion));
+    fn measure_units(&self, unit: Unit) -> Option<Measure> {
+        if let Some(portion) = self.find_unit_portion(unit).filter(|_| unit.is_household) {
+            return Some(self.measure_portion(portion));
         }
         let unit_size = match unit.magnitude {
             Magnitude::Grams(grams) => self.food.grams_per_unit.map(|density| grams / density),
-            Magnitude::Millilitres(millilitres) => {
-                self.find_density().map(|density| millilitres * density)
-            }
-            Magnitude::Piece => return self.measure_pieces(count, name_stems),
-            Magnitude::Serving => return self.measure_servings(count),
+            Magnitude::Millilitres(volume) => self.find_density().map(|density| volume * density),
+            Magnitude::Piece => return self.measure_pieces(),
+            Magnitude::Serving => return self.measure_servings(),
         };
         match unit_size {
-            Some(size) if unit.is_household => Some(self.create_measure(count, unit.label, size)),
-            Some(size) => Some(Measure::new(count, unit.label, size)),
-            None if contains_word("bowl plate glass mug can bottle", unit.label) => {
-                self.measure_servings(count)
+            Some(size) if unit.is_household => {
+                Some(self.create_measure(self.get_count(), unit.label, size))
             }
+            Some(size) => Some(Measure::new(self.get_count(), unit.label, size)),
+            None if contains_word(VESSEL_LABELS, unit.label) => self.measure_servings(),
             None => None,
         }
-    }
-}
-
-/// Returns `None` if `food` has no portion or density that converts `amount`.
-pub fn measure_food(food: &Food, amount: Option<Amount>, words: &[&str]) -> Option<Measure> {
-    let Amount { count, size, unit } = amount.unwrap_or_default();
-    let portions = FoodPortions {
-        food,
-        portions: food.portions.iter().map(UnitPortion::new).collect(),
-        size,
-    };
-    let name_stems = split_stems(&words.iter().rev().join(" "));
-    match (count, unit) {
-        (_, Some(unit)) => portions.measure_units(count.unwrap_or(1.0), unit, &name_stems),
-        (None, None) if size.is_none() => portions.measure_servings(1.0),
-        _ => portions.measure_pieces(count.unwrap_or(1.0), &name_stems),
     }
 }

@@ -1,23 +1,34 @@
 //! Turns phrases into catalog items.
 
+use std::{
+    ops::Range,
+    sync::atomic::{AtomicUsize, Ordering},
+};
+
 use futures_util::{StreamExt, TryStreamExt, stream};
 use itertools::Itertools;
 use sqlx::PgPool;
 
 use super::{
     amount::Amount,
-    matching::{MatchScope, find_matching_foods},
+    matching::{MatchScope, find_confident_matches},
     phrases::{Phrase, is_modifier, parse_phrases},
-    portions::measure_food,
+    portions::PortionSelector,
     tokens::{Token, tokenize_text},
     units::GRAM,
 };
-use crate::ai::item::ScanItem;
+use crate::{
+    ai::item::ScanItem,
+    foods::{search::FoodMatch, terms::extract_terms},
+};
 
-/// Bounds the number of searches for one word, together with `MAX_DISH_PHRASE_COUNT`.
+/// Bounds the work for one description. A list of 30 foods needs about half of it.
+const MAX_LOOKUP_COUNT: usize = 80;
 const MAX_NAME_WORD_COUNT: usize = 8;
 const MAX_PARTIAL_NAME_WORD_COUNT: usize = 3;
 const MAX_DISH_PHRASE_COUNT: usize = 3;
+/// Makes `a can of tuna` prefer the tuna that has a can among its portions.
+const APPROXIMATE_PORTION_PENALTY: f64 = 1.0;
 /// Leaves most of the connection pool to other requests.
 const SEARCH_CONCURRENCY: usize = 3;
 
@@ -30,24 +41,50 @@ pub struct Mention {
     pub unmatched_text: Vec<String>,
 }
 
+fn join_words(tokens: &[Token]) -> String {
+    tokens.iter().map(Token::as_word).join(" ")
+}
+
+/// Searches for `phrase.words[name_range]`. The other words can still select a portion.
 async fn find_item(
     pool: &PgPool,
-    tokens: &[Token],
-    amount: Option<Amount>,
+    phrase: &Phrase,
+    name_range: Range<usize>,
     scope: MatchScope,
 ) -> sqlx::Result<Option<ScanItem>> {
-    if tokens.len() > MAX_NAME_WORD_COUNT {
+    if name_range.len() > MAX_NAME_WORD_COUNT {
         return Ok(None);
     }
-    let words = tokens.iter().map(Token::as_word).collect_vec();
-    let foods = find_matching_foods(pool, &words, scope).await?;
-    let item = foods.iter().find_map(|food| {
-        Some(ScanItem::from_food(
-            food,
-            measure_food(food, amount, &words)?,
-        ))
-    });
-    Ok(item.filter(ScanItem::is_within_limits))
+    let name = join_words(&phrase.words[name_range]);
+    let phrase_terms = extract_terms(&join_words(&phrase.words));
+    let matches = find_confident_matches(pool, &name, scope).await?;
+    let candidates = matches.iter().filter_map(
+        |FoodMatch {
+             food,
+             penalty,
+             matched_terms,
+             ..
+         }| {
+            let name_terms = phrase_terms
+                .iter()
+                .chain(matched_terms)
+                .unique()
+                .cloned()
+                .collect();
+            let selector =
+                PortionSelector::new(food, phrase.amount.unwrap_or_default(), name_terms);
+            let portion_penalty = if selector.is_approximate() {
+                APPROXIMATE_PORTION_PENALTY
+            } else {
+                0.0
+            };
+            Some((penalty + portion_penalty, food, selector.measure_amount()?))
+        },
+    );
+    Ok(candidates
+        .min_by(|first, second| first.0.total_cmp(&second.0))
+        .map(|(_, food, measure)| ScanItem::from_food(food, measure))
+        .filter(ScanItem::is_within_limits))
 }
 
 /// Returns `grams` of the catalog's match for the whole of `name`, if it has a confident one.
@@ -60,18 +97,36 @@ pub async fn resolve_weighed_food(
     tokens.retain(|token| !token.as_word().is_empty());
     let amount = Amount {
         count: Some(grams),
-        size: None,
         unit: Some(GRAM),
+        ..Amount::default()
     };
-    find_item(pool, &tokens, Some(amount), MatchScope::AnyFood).await
+    let phrase = Phrase {
+        amount: Some(amount),
+        ..Phrase::from_words(tokens)
+    };
+    find_item(pool, &phrase, 0..phrase.words.len(), MatchScope::Name).await
 }
 
 struct Resolver<'a> {
     pool: &'a PgPool,
     text: &'a str,
+    lookup_count: AtomicUsize,
 }
 
 impl Resolver<'_> {
+    /// Finds nothing once the description has used `MAX_LOOKUP_COUNT` lookups.
+    async fn find_item(
+        &self,
+        phrase: &Phrase,
+        name_range: Range<usize>,
+        scope: MatchScope,
+    ) -> sqlx::Result<Option<ScanItem>> {
+        if self.lookup_count.fetch_add(1, Ordering::Relaxed) >= MAX_LOOKUP_COUNT {
+            return Ok(None);
+        }
+        find_item(self.pool, phrase, name_range, scope).await
+    }
+
     fn create_mention(&self, phrases: &[Phrase], items: Vec<ScanItem>) -> Mention {
         let span = phrases[0].span.start..phrases[phrases.len() - 1].span.end;
         Mention {
@@ -114,7 +169,14 @@ impl Resolver<'_> {
                 .chain(later_words)
                 .cloned()
                 .collect_vec();
-            if let Some(item) = find_item(self.pool, &words, amount, MatchScope::Dish).await? {
+            let joined = Phrase {
+                amount,
+                ..Phrase::from_words(words)
+            };
+            if let Some(item) = self
+                .find_item(&joined, 0..joined.words.len(), MatchScope::Dish)
+                .await?
+            {
                 return Ok(Some((self.create_mention(dish, vec![item]), phrase_count)));
             }
         }
@@ -122,7 +184,9 @@ impl Resolver<'_> {
     }
 
     async fn resolve_phrase(&self, phrase: &Phrase) -> sqlx::Result<Mention> {
-        let item = find_item(self.pool, &phrase.words, phrase.amount, MatchScope::AnyFood).await?;
+        let item = self
+            .find_item(phrase, 0..phrase.words.len(), MatchScope::Name)
+            .await?;
         let mut mention = self.create_mention(std::slice::from_ref(phrase), Vec::from_iter(item));
         if mention.items.is_empty() {
             self.resolve_unpunctuated_list(phrase, &mut mention).await?;
@@ -141,22 +205,24 @@ impl Resolver<'_> {
     ) -> sqlx::Result<()> {
         let words = &phrase.words;
         let mut is_matched = vec![false; words.len()];
-        let mut amount = phrase.amount;
+        let is_one_food = phrase.is_counted_compound();
+        let mut remainder = phrase.clone();
         let mut start = 0;
         'words: while start < words.len() {
             let max_end = words.len().min(start + MAX_PARTIAL_NAME_WORD_COUNT);
             for end in (start + 1..=max_end).rev() {
-                let name = &words[start..end];
                 // A modifier belongs to the food after it.
-                if name.len() == words.len() || is_modifier(words[end - 1].as_word()) {
-                    continue;
-                }
-                if let Some(item) =
-                    find_item(self.pool, name, amount, MatchScope::UnbrandedFood).await?
+                let is_name_end =
+                    end == words.len() || !(is_one_food || is_modifier(words[end - 1].as_word()));
+                if is_name_end
+                    && end - start < words.len()
+                    && let Some(item) = self
+                        .find_item(&remainder, start..end, MatchScope::Fragment)
+                        .await?
                 {
                     mention.items.push(item);
                     is_matched[start..end].fill(true);
-                    (amount, start) = (None, end);
+                    (remainder.amount, start) = (None, end);
                     continue 'words;
                 }
             }
@@ -177,7 +243,11 @@ impl Resolver<'_> {
 /// Returns the mentions of `text` in order.
 pub async fn resolve_description(pool: &PgPool, text: &str) -> sqlx::Result<Vec<Mention>> {
     let phrases = parse_phrases(text);
-    let resolver = Resolver { pool, text };
+    let resolver = Resolver {
+        pool,
+        text,
+        lookup_count: AtomicUsize::new(0),
+    };
     let chains = phrases
         .chunk_by(|_, next| next.connector.is_some())
         .map(|chain| resolver.resolve_chain(chain))

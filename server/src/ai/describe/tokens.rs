@@ -8,7 +8,7 @@ use regex::{Captures, Regex};
 #[derive(Clone, Debug, PartialEq)]
 pub enum TokenKind {
     Number(f64),
-    /// Lowercase ASCII without apostrophes.
+    /// Lowercase ASCII without apostrophes. A fixed name such as `half and half` is one word.
     Word(String),
     Separator,
 }
@@ -37,7 +37,7 @@ static TOKEN_REGEX: LazyLock<Regex> = LazyLock::new(|| {
         | (?<without> \bw/o(?:ut)?\b )
         | (?<with> \bw/ )
         | (?<word> [0-9]+(?:[.,][0-9]+)?\ ?% | 7\ ?up\b | \bv8\b | \bm\ ?&\ ?m'?s?\b | \bpb\ ?&\ ?j\b
-                 | half\ (?:and|&|n)\ half | \p{L}[\p{L}\p{M}'’]* | × | \p{Emoji_Presentation} )
+                 | half\ (?:and|&|n)\ half | stir[\ -]fry | \p{L}[\p{L}\p{M}'’]* | × | \p{Emoji_Presentation} )
         | (?<fraction> [0-9]+\ ?[/⁄]\ ?[0-9]+ | [¼½¾⅓⅔⅛] )
         | (?<thousands> [1-9][0-9]?[.,][0-9]{3} ) (?<small_unit> \ ?(?:g|grams?|ml)\b )
         | (?<range_start> [0-9]+ ) \ ?(?:-|–|to|or)\ ? (?<range_end> [0-9]+ ) (?<range_suffix> \ |\p{L} )
@@ -55,7 +55,11 @@ fn parse_fraction(text: &str) -> Option<f64> {
 }
 
 fn normalize_word(word: &str) -> String {
-    deunicode(word).to_lowercase().replace(['\'', ' '], "")
+    deunicode(word)
+        .to_lowercase()
+        .replace(['\'', '&'], "")
+        .trim()
+        .to_owned()
 }
 
 fn read_token_kind(captures: &Captures) -> Option<TokenKind> {

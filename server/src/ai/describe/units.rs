@@ -1,9 +1,10 @@
 //! The units and sizes that a description can name.
 
-use super::words::get_stem;
+use crate::foods::terms::stem_word;
 
-pub const CUP_ML: f64 = 240.0;
+const CUP_ML: f64 = 240.0;
 pub const FLUID_OUNCE: Unit = volume("fl oz", 30.0);
+pub const PIECE: Unit = household("piece", Magnitude::Piece);
 pub const GRAM: Unit = mass("g", 1.0);
 pub const OUNCE: Unit = mass("oz", 28.35);
 
@@ -23,6 +24,13 @@ pub struct Unit {
     /// Applies to a household unit only if the food has no portion named `label`.
     pub magnitude: Magnitude,
     pub is_household: bool,
+}
+
+impl Unit {
+    /// Returns whether the unit is the same mass or volume for every food.
+    pub fn is_standard_measure(self) -> bool {
+        !self.is_household || matches!(self.label, "cup" | "tbsp" | "tsp")
+    }
 }
 
 const fn mass(label: &'static str, grams: f64) -> Unit {
@@ -56,7 +64,7 @@ const UNITS: &[(Unit, &[&str])] = {
         (GRAM, &["gram", "gramme", "gr", "gm", "grm"]),
         (mass("kg", 1000.0), &["kilo", "kilogram"]),
         (OUNCE, &["ounce"]),
-        (mass("lb", 453.6), &["pound", "lbs"]),
+        (mass("lb", 453.6), &["pound"]),
         (volume("ml", 1.0), &["millilitre", "milliliter"]),
         (volume("cl", 10.0), &[]),
         (volume("dl", 100.0), &[]),
@@ -65,7 +73,7 @@ const UNITS: &[(Unit, &[&str])] = {
         (household("cup", Millilitres(CUP_ML)), &["cupful"]),
         (
             household("tbsp", Millilitres(15.0)),
-            &["tablespoon", "tbs", "tbl", "spoon", "spoonful"],
+            &["tablespoon", "tb", "tbl", "spoon", "spoonful"],
         ),
         (household("tsp", Millilitres(5.0)), &["teaspoon"]),
         (household("pint", Millilitres(473.0)), &[]),
@@ -86,7 +94,7 @@ const UNITS: &[(Unit, &[&str])] = {
         (household("sprinkle", Grams(5.0)), &[]),
         (household("pinch", Grams(0.5)), &["dash"]),
         (household("slice", Piece), &["rasher"]),
-        (household("piece", Piece), &["pc", "pcs", "chunk"]),
+        (PIECE, &["pc", "chunk"]),
         (household("strip", Piece), &[]),
         (household("stick", Piece), &[]),
         (household("link", Piece), &[]),
@@ -109,7 +117,7 @@ const UNITS: &[(Unit, &[&str])] = {
 };
 
 pub fn find_unit(word: &str) -> Option<Unit> {
-    let stem = get_stem(word);
+    let stem = stem_word(word);
     UNITS
         .iter()
         .find(|(unit, spellings)| unit.label == stem || spellings.contains(&stem.as_str()))

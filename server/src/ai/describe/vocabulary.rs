@@ -12,7 +12,8 @@ pub const FILLER_WORDS: &str = "\
     today tonight yesterday morning afternoon evening night noon midday last earlier early late \
     now day breakfast brunch lunch dinner supper snack snacks meal dessert time way top \
     nice good great delicious tasty yummy lovely quick favourite favorite leftover leftovers \
-    topped served mixed dipped covered drizzled sprinkled filled along together followed";
+    mom mum dad friend friends wife husband partner family work car go \
+    topped served dipped covered drizzled sprinkled filled along together followed";
 
 /// Words that end one food's name, and may also occur inside the name of a dish.
 pub const CONNECTORS: &str = "and n with on in";
@@ -21,11 +22,11 @@ pub const CONNECTORS: &str = "and n with on in";
 pub const SEPARATOR_WORDS: &str = "then plus but or later after before while for alongside";
 
 /// Words that introduce an absent ingredient.
-pub const NEGATIONS: &str = "no not without hold minus sans";
+pub const NEGATIONS: &str = "no not without hold minus sans didnt skipped instead";
 
 /// Words between a negation and the noun that it excludes, as in `no extra sour cream`.
 pub const NEGATED_MODIFIERS: &str =
-    "a an the any extra added sour whipped ice hot soy salad egg olive peanut";
+    "have eat drink of a an the any extra added sour whipped ice hot soy salad egg olive peanut";
 
 /// Words that introduce a place or a time.
 pub const LOCATION_PREPOSITIONS: &str = "at from during";
@@ -35,39 +36,59 @@ pub const OPTIONAL_WORDS: &str = "\
     cooked fresh frozen plain regular whole homemade organic natural ripe hot cold warm iced black \
     grilled baked roasted roast steamed boiled broiled poached toasted seared air popped hard soft \
     sliced chopped diced cubed shredded grated melted peeled crushed baby lean boneless skinless \
-    salted unsalted unsweetened spicy mild thin thick crispy crunchy smooth creamy virgin red green";
+    salted unsalted unsweetened spicy mild thin thick crispy crunchy smooth creamy virgin \
+    mixed red green white";
 
 /// Words that refine a food and that a match must contain.
 pub const PREPARATION_WORDS: &str = "raw dry dried uncooked fried scrambled mashed canned diet";
 
+/// Words for an uncooked food, which people and catalogs use interchangeably.
+pub const UNCOOKED_WORDS: [&str; 3] = ["uncooked", "dry", "raw"];
+
 /// Units that can follow the name, as in `2 pizza slices`, and are never part of one.
 pub const TRAILING_UNITS: &str = "slice piece link spear fillet stalk clove";
 
-/// Stems that a catalog name may begin or end with although people omit them: `Fish, salmon`.
-pub const CLASS_STEMS: &str = "\
-    alcoholic bean beef beverage bread candy cereal cheese coffee cooky cracker cream crustacean \
-    dip drink fish fruit green lettuce melon mollusk nut pancake pepper pork potato seed snack \
-    soft spice squash sushi tea wine";
+/// Stemmed words that the head of a catalog name may have although people omit them: `Fish, salmon`.
+pub const CLASS_TERMS: &str = "\
+    alcoholic bean beef beverage bread candi cereal cheese coffee cooki cracker cream crustacean \
+    dip dressing drink fish fruit lettuce melon mollusk nut pepper pork potato sauce seed snack \
+    spice squash sushi tea wine";
 
-/// Stems in a catalog name that do not make the food a special variant.
-pub const NEUTRAL_STEMS: &str = "\
-    a added and as cooked eaten fat fresh from in made method nf no not ns of on or plain raw \
-    regular the to type whole with without";
-
-/// Everyday names, as stems, and the catalog's wording for them. The longest name is first.
-pub const SYNONYMS: &[(&str, &str)] = &[
-    ("french toast", "french toast"),
-    ("grilled cheese sandwich", "grilled cheese sandwich"),
+/// Names, separated by `|`, that match many foods or none, and what people usually mean by them.
+pub const USUAL_MEANINGS: &[(&str, &str)] = &[
+    ("cereal", "cereal os plain"),
+    ("chips", "potato chips"),
+    ("chocolate bar", "chocolate candy"),
     ("grilled cheese", "grilled cheese sandwich"),
-    ("big mac", "big mac"),
-    ("halfandhalf", "half and half"),
-    ("halfnhalf", "half and half"),
-    ("halfhalf", "half and half"),
-    ("pbj", "peanut butter and jelly sandwich"),
-    ("toast", "bread toasted"),
-    ("mac", "macaroni"),
-    ("mayo", "mayonnaise"),
-    ("coke", "cola"),
-    ("dry", "raw"),
-    ("uncooked", "raw"),
+    (
+        "hot dog|hot dogs|hotdog|hotdogs",
+        "hot dog sandwich on white bun",
+    ),
+    ("lager|ale|pilsner", "beer"),
+    ("omelet|omelette", "omelet made with oil"),
+    ("ramen", "ramen noodle soup"),
+    ("salad|green salad", "mixed salad greens"),
+    (
+        "spaghetti bolognese|pasta bolognese|spag bol",
+        "pasta with tomato based sauce and meat",
+    ),
+    ("tea", "hot black tea"),
 ];
+
+/// Foods, the additions that are less than a serving when they come `with` them, and their unit.
+pub const SMALL_ADDITIONS: &[(&str, &str, &str)] = &[
+    (
+        "americano coffee coffees espresso latte cappuccino tea teas",
+        "milk cream",
+        "splash",
+    ),
+    (
+        "yogurt yoghurt oatmeal porridge",
+        "granola muesli",
+        "handful",
+    ),
+];
+
+pub fn contains_word(list: &str, word: &str) -> bool {
+    list.split_ascii_whitespace().any(|entry| entry == word)
+}

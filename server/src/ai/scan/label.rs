@@ -42,7 +42,7 @@ struct ModelReading {
     base_unit: BaseUnit,
     serving_size: Option<f64>,
     #[serde(flatten)]
-    nutrients: Nutrients,
+    nutrients: labels::Nutrients,
 }
 
 pub async fn scan_label(ai: &AiServices, photo: Photo) -> ApiResult<ScanItem> {
@@ -89,14 +89,6 @@ async fn read_with_model(client: &InferenceClient, jpeg: &[u8]) -> ApiResult<Opt
         .complete_json(&messages, "nutrition_label", create_reading_schema())
         .await?;
     let unit = reply.base_unit;
-    let Nutrients {
-        kcal,
-        protein_g,
-        carbs_g,
-        fat_g,
-        fiber_g,
-        sugar_g,
-    } = reply.nutrients;
     let reading = LabelReading {
         basis: match reply.basis {
             ModelBasis::PerServing => Basis::PerServing,
@@ -108,16 +100,9 @@ async fn read_with_model(client: &InferenceClient, jpeg: &[u8]) -> ApiResult<Opt
             .filter(|amount| *amount > 0.0)
             .map(|amount| ServingSize { amount, unit }),
         serving_label: None,
-        nutrients: labels::Nutrients {
-            kcal,
-            protein_g,
-            carbs_g,
-            fat_g,
-            fiber_g,
-            sugar_g,
-        },
+        nutrients: reply.nutrients,
     };
-    Ok(reading.nutrients.is_energy_consistent().then_some(reading))
+    Ok(reading.is_plausible().then_some(reading))
 }
 
 /// Returns one serving, or 100 g or ml if a per-100 table states no serving in the same unit.
