@@ -10,7 +10,7 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const SAMPLE_CATALOG = path.join(ROOT_DIRECTORY, 'dev/sample-data/sample-catalog.csv');
 const CARGO_RUN = ['run', '--manifest-path', 'server/Cargo.toml', '--'];
 // Parallel end-to-end tests all connect from one address.
-const REQUESTS_PER_MINUTE = '100000';
+const REQUEST_LIMIT = '100000';
 
 interface BackendOptions {
   databaseUrl: URL;
@@ -38,8 +38,9 @@ export async function startBackend({
     .flatMap((service) => Object.entries(service));
   const env = {
     TOKEN_SECRET: randomBytes(32).toString('hex'),
-    FOOD_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
-    ACCESS_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
+    FOOD_REQUESTS_PER_MINUTE: REQUEST_LIMIT,
+    ACCESS_REQUESTS_PER_MINUTE: REQUEST_LIMIT,
+    REPORT_REQUESTS_PER_HOUR: REQUEST_LIMIT,
     ...Object.fromEntries(mockVariables),
     ...process.env,
     DATABASE_URL: databaseUrl.href,
