@@ -1,10 +1,10 @@
+import { getFoodKey } from '@/features/meals/domain/foodKey';
 import type { MealSlot } from '@/features/meals/domain/meal';
 import type * as schema from '@/shared/database/schema';
 import { addHours } from 'date-fns/addHours';
 import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
-
 
 import { createSampleItem, MENUS, REFLECTIONS, SAVED_MENUS } from './sampleMenus';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
@@ -62,7 +62,7 @@ function createMealRows(days: SampleDay[], random: SeededRandom, now: Date) {
           : null;
         const item = createSampleItem(name, dayFactor, brand);
         foodItems.push({ ...item, id: random.createUuid(), mealEntryId, position });
-        const key = `${name}\n${brand ?? ''}`.toLowerCase();
+        const key = getFoodKey(item);
         loggedFoods.set(key, { key, item, lastLoggedAt: updatedAt, isHidden: false, updatedAt });
       });
     }

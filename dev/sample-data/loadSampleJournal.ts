@@ -1,23 +1,19 @@
-
+import { insertRows } from '@/shared/database/insertRows';
 import type { Database } from '@/shared/database/journalDatabase';
 import * as schema from '@/shared/database/schema';
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { createSampleRows, type SampleJournalOptions } from './createSampleRows';
 
 export const TEN_YEARS_IN_DAYS = 3653;
-/** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const INSERT_BATCH_SIZE = 250;
 
 async function replaceRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
-  rows: SQLiteInsertValue<Table>[],
+  rows: Table['$inferInsert'][],
 ): Promise<void> {
   await database.delete(table);
-  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-    await database.insert(table).values(rows.slice(index, index + INSERT_BATCH_SIZE));
-  }
+  await insertRows(database, table, rows);
 }
 
 /** Replaces the journal's records and keeps its settings. Call it inside a transaction. */
