@@ -22,7 +22,7 @@ use crate::{
     foods::{search::FoodMatch, terms::extract_terms},
 };
 
-/// Bounds the work for one description. A list of 30 foods needs about half of it.
+/// Bounds the work for one description. A food typically needs one to three.
 const MAX_LOOKUP_COUNT: usize = 80;
 const MAX_NAME_WORD_COUNT: usize = 8;
 const MAX_PARTIAL_NAME_WORD_COUNT: usize = 3;
