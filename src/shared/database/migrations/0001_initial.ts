@@ -57,6 +57,7 @@ CREATE TABLE food_items (
   is_estimate INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX food_items_meal_entry_id ON food_items (meal_entry_id, position);
+CREATE INDEX food_items_name ON food_items (name, brand);
 
 CREATE TABLE saved_meals (
   id TEXT PRIMARY KEY,
