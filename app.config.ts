@@ -32,6 +32,15 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // Declared by react-native-keychain and NetInfo, for features that the app does not call.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.ACCESS_WIFI_STATE',
+      // notifee declares these; reminders use inexact alarms and no foreground service.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
     ],
   },
   plugins: [
@@ -65,6 +74,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    resolvePath('plugins/withDataExtractionRules.js'),
+    resolvePath('plugins/withNotificationIcon.js'),
   ],
 };
 

@@ -22,6 +22,7 @@ export interface SharedFile {
 export interface FileExchange {
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the previously shared file. Resolves when the share sheet closes, saved or not. */
   shareFile(file: SharedFile): Promise<void>;
   /** Opens a URI from the camera, picker or manipulator. The result can be a FormData part. */
   openLocalFile(uri: string): Promise<Blob>;
