@@ -42,7 +42,10 @@ export function getDateRange(startDate: LocalDate, endDate: LocalDate): TimeRang
   };
 }
 
-function getFastRange({ startAt, endAt }: Pick<Fast, 'startAt' | 'endAt'>, now: Date): TimeRange {
+export function getFastRange(
+  { startAt, endAt }: Pick<Fast, 'startAt' | 'endAt'>,
+  now: Date,
+): TimeRange {
   return { startMs: Date.parse(startAt), endMs: endAt ? Date.parse(endAt) : now.getTime() };
 }
 

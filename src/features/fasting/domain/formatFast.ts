@@ -1,6 +1,10 @@
+import { format } from 'date-fns/format';
+
 import { toLocalDate, toLocalTime } from '@/shared/utils/dates';
 import { formatRelativeDate, formatTime } from '@/shared/utils/formatDate';
 import { formatNumber } from '@/shared/utils/formatNumber';
+
+import type { Fast } from './fast';
 
 function splitDuration(durationMs: number) {
   const totalSeconds = Math.floor(durationMs / 1000);
@@ -34,4 +38,15 @@ export function formatTarget(targetHours: number | null): string {
 /** `Yesterday, 20:00` or `6 Jan, 20:00`, in the current time zone. */
 export function formatInstant(instant: Date): string {
   return `${formatRelativeDate(toLocalDate(instant))}, ${formatTime(toLocalTime(instant))}`;
+}
+
+/** `Fri 8, 20:10 – Sat 9, 10:15`, for a row below a month heading. */
+export function formatFastTimes({ startAt, endAt }: Pick<Fast, 'startAt' | 'endAt'>): string {
+  const formatDayAndTime = (instant: Date) =>
+    `${format(instant, 'EEE d')}, ${formatTime(toLocalTime(instant))}`;
+  const start = new Date(startAt);
+  if (endAt === null) return formatDayAndTime(start);
+  const end = new Date(endAt);
+  const isSameDate = toLocalDate(start) === toLocalDate(end);
+  return `${formatDayAndTime(start)} – ${isSameDate ? formatTime(toLocalTime(end)) : formatDayAndTime(end)}`;
 }
