@@ -29,6 +29,16 @@ export function convertFromKg(kg: number, unit: WeightUnit): number {
   return unit === 'lb' ? kg / KG_PER_LB : kg;
 }
 
+function getDisplayedValue(kg: number, unit: WeightUnit): number {
+  return Number(convertFromKg(kg, unit).toFixed(1));
+}
+
+/** Keeps `storedKg` when `value` is only its rounded display, so that saving again loses nothing. */
+export function getEnteredKg(value: number, unit: WeightUnit, storedKg?: number): number {
+  const isUnchanged = storedKg !== undefined && value === getDisplayedValue(storedKg, unit);
+  return isUnchanged ? storedKg : convertToKg(value, unit);
+}
+
 /** `66.5`, without the unit. */
 export function formatWeightValue(kg: number, unit: WeightUnit): string {
   return formatFixed(convertFromKg(kg, unit), 1);
@@ -41,7 +51,6 @@ export function formatWeight(kg: number, unit: WeightUnit): string {
 
 /** `−0.4 kg`, `+1.2 lb` or `0.0 kg`: the difference between the two weights as displayed. */
 export function formatWeightChange(startKg: number, endKg: number, unit: WeightUnit): string {
-  const roundForDisplay = (kg: number) => Number(convertFromKg(kg, unit).toFixed(1));
-  const change = roundForDisplay(endKg) - roundForDisplay(startKg);
+  const change = getDisplayedValue(endKg, unit) - getDisplayedValue(startKg, unit);
   return `${change > 0 ? '+' : ''}${formatFixed(change, 1)} ${unit}`;
 }

@@ -1,12 +1,13 @@
-import { between, desc, lte } from 'drizzle-orm';
+import { between, desc, eq, lte } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/journalDatabase';
 import { weightEntries } from '@/shared/database/schema';
-import type { LocalDate } from '@/shared/utils/dates';
+import { getTimestamp, type LocalDate } from '@/shared/utils/dates';
 
 import type { WeightEntry } from '../domain/weight';
 
 const ENTRY_COLUMNS = { id: weightEntries.id, date: weightEntries.date, kg: weightEntries.kg };
+const NEWEST_FIRST = [desc(weightEntries.date), desc(weightEntries.createdAt)];
 
 /** The entries in the inclusive range, oldest first. A date can have several. */
 export function readWeightsInRange(
@@ -30,7 +31,28 @@ export async function readLatestWeight(
     .select(ENTRY_COLUMNS)
     .from(weightEntries)
     .where(lte(weightEntries.date, date))
-    .orderBy(desc(weightEntries.date), desc(weightEntries.createdAt))
+    .orderBy(...NEWEST_FIRST)
     .limit(1);
   return entry ?? null;
+}
+
+export function readNewestWeights(database: Database, limit: number): Promise<WeightEntry[]> {
+  return database
+    .select(ENTRY_COLUMNS)
+    .from(weightEntries)
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+}
+
+/** Inserts or updates `entry`. */
+export async function saveWeight(database: Database, entry: WeightEntry): Promise<void> {
+  const values = { ...entry, updatedAt: getTimestamp() };
+  await database
+    .insert(weightEntries)
+    .values({ ...values, createdAt: values.updatedAt })
+    .onConflictDoUpdate({ target: weightEntries.id, set: values });
+}
+
+export async function deleteWeight(database: Database, id: string): Promise<void> {
+  await database.delete(weightEntries).where(eq(weightEntries.id, id));
 }
