@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '@/shared/services/services';
+import { Button } from '@/shared/ui/Button';
+import { DateTimeChip } from '@/shared/ui/DateTimeChip';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Text } from '@/shared/ui/Text';
+import { parseLocalDate, toLocalTime, type LocalTime } from '@/shared/utils/dates';
+import { formatTime } from '@/shared/utils/formatDate';
+
+import { MAX_TIME_COUNT, normalizeTimes } from '../../domain/reminderSettings';
+
+/** A date without a clock change, on which every time of day exists. */
+const PICKER_DATE = '2000-01-05';
+
+interface ReminderTimesProps {
+  times: LocalTime[];
+  getLabel: (time: LocalTime) => string;
+  addLabel: string;
+  onChange: (times: LocalTime[]) => void;
+}
+
+export function ReminderTimes({ times, getLabel, addLabel, onChange }: ReminderTimesProps) {
+  const { DateTimePicker } = useServices();
+  const [isAdding, setIsAdding] = useState(false);
+  const getOtherTimes = (time: LocalTime) => times.filter((otherTime) => otherTime !== time);
+  const addTime = (existingTimes: LocalTime[], value: Date) =>
+    onChange(normalizeTimes([...existingTimes, toLocalTime(value)]));
+
+  return (
+    <View className="py-1">
+      {times.map((time) => (
+        <View key={time} className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-1">
+          <Text aria-hidden color="textSecondary" className="grow">
+            {getLabel(time)}
+          </Text>
+          <DateTimeChip
+            title={getLabel(time)}
+            label={formatTime(time)}
+            mode="time"
+            value={parseLocalDate(PICKER_DATE, time)}
+            onChange={(value) => addTime(getOtherTimes(time), value)}
+          />
+          <IconButton
+            icon="close"
+            tone="plain"
+            label={`Remove ${getLabel(time).toLowerCase()} at ${formatTime(time)}`}
+            isDisabled={times.length === 1}
+            onPress={() => onChange(getOtherTimes(time))}
+          />
+        </View>
+      ))}
+      {times.length < MAX_TIME_COUNT && (
+        <Button label={addLabel} icon="plus" variant="text" onPress={() => setIsAdding(true)} />
+      )}
+      {isAdding && (
+        <DateTimePicker
+          title={addLabel}
+          mode="time"
+          value={parseLocalDate(PICKER_DATE, '16:00')}
+          onCancel={() => setIsAdding(false)}
+          onConfirm={(value) => {
+            setIsAdding(false);
+            addTime(times, value);
+          }}
+        />
+      )}
+    </View>
+  );
+}
