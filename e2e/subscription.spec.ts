@@ -1,4 +1,5 @@
 import { completeOnboarding, getButton, getText, tapButton, tapTab } from './support/actions';
+import { deleteAllData } from './support/backup';
 import { runFullAccessCommand, startAsSubscriber } from './support/fullAccess';
 import { expect, test } from './support/test';
 
@@ -15,13 +16,14 @@ test('the app of a free user sends no install id', async ({ page }) => {
   expect(requestPaths).not.toContain('/installs/token');
 });
 
-test('a new install id has the same subscription and the same used quota', async ({ page }) => {
+test('the subscription and its used quota outlive "Delete all data"', async ({ page }) => {
   await startAsSubscriber(page);
   await runFullAccessCommand(page, 'Use up scans');
   await runFullAccessCommand(page, 'Use up questions');
 
-  await page.evaluate(() => localStorage.clear());
-  await page.reload();
+  await tapTab(page, 'Settings');
+  await deleteAllData(page);
+  await completeOnboarding(page);
 
   await tapTab(page, 'Settings');
   await tapButton(page, /^Subscription Renews on/);
