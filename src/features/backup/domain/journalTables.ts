@@ -70,7 +70,7 @@ const ROW_SCHEMAS = {
     updatedAt,
   }),
   userProducts: z.object({
-    barcode: z.string().regex(/^\d{14}$/),
+    barcode: z.string().min(1),
     item: foodItemSchema,
     updatedAt,
   }),

@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { saveMeal } from '@/features/meals/infrastructure/mealQueries';
 import { FIXTURE_PASSPHRASE } from '@dev/fixtures/fixtureJournal';
+import { createMemoryNotifications } from '@dev/memoryNotifications';
 import { createPickedFile } from '@dev/testing/backupStorage';
 import { createTestMeal } from '@dev/testing/createTestMeal';
 import {
@@ -13,6 +14,8 @@ import {
   pressControl,
   renderApp,
 } from '@dev/testing/renderApp';
+
+import { countPhoneRecords } from '../../infrastructure/tableQueries';
 
 const BACKUP_BYTES = readFileSync('dev/fixtures/backup-format-1.platenote');
 /** The day of the fixture's meal of 412.5 kcal. */
@@ -34,9 +37,10 @@ async function enterPassphrase(passphrase: string): Promise<void> {
 }
 
 /** The phone has one meal of 300 kcal on the same day. */
-async function previewFromSettings() {
+async function previewFromSettings(notifications = createMemoryNotifications()) {
   const app = await renderApp({
     now: NOW,
+    services: { notifications },
     seedJournal: (database) => saveMeal(database, createTestMeal({}, { date: '2027-01-09' })),
   });
   app.services.files.pickFile = async () => createPickedFile(BACKUP_BYTES);
@@ -96,4 +100,30 @@ test('a failed replace says so, and succeeds on a retry without the passphrase',
   await pressButton('Replace');
 
   expect(await screen.findByText('413 of 2,100 kcal')).toBeOnTheScreen();
+});
+
+test('a replace schedules the backup’s reminders', async () => {
+  const notifications = createMemoryNotifications();
+  notifications.permission = 'granted';
+  await previewFromSettings(notifications);
+  expect(notifications.schedule).toEqual([]);
+
+  await pressButton('Replace this phone’s journal');
+  await pressButton('Replace');
+  await advanceTime(1000);
+
+  expect(notifications.schedule[0]).toMatchObject({
+    channel: 'water',
+    timestampMs: new Date('2027-01-10T10:00').getTime(),
+  });
+});
+
+test('declining the replace keeps the journal and returns to the counts', async () => {
+  const { journal } = await previewFromSettings();
+  await pressButton('Replace this phone’s journal');
+
+  await pressButton('Keep my journal');
+
+  expect(screen.getByText('Restore this backup?')).toBeOnTheScreen();
+  expect(await journal.runQuery(countPhoneRecords)).toMatchObject({ mealEntries: 1, fasts: 0 });
 });
