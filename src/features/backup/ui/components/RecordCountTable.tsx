@@ -30,12 +30,15 @@ export function RecordCountTable({ backupCounts, phoneCounts }: RecordCountTable
   return (
     <View className="rounded-card bg-surfaceInset px-4 py-1">
       <View aria-hidden className="flex-row py-2">
-        <View className="flex-[4.5]" />
-        {(phoneCounts ? ['Backup', 'This phone'] : ['Backup']).map((heading) => (
-          <Text key={heading} variant="caption" color="textMuted" className="flex-[3] text-right">
-            {heading}
+        <View className="flex-[5]" />
+        <Text variant="caption" color="textMuted" className="flex-[3] text-right">
+          Backup
+        </Text>
+        {phoneCounts && (
+          <Text variant="caption" color="textMuted" className="flex-[4] text-right">
+            This phone
           </Text>
-        ))}
+        )}
       </View>
       {rows.map(({ key, label }) => {
         const backupCount = formatNumber(backupCounts[key]);
@@ -48,14 +51,14 @@ export function RecordCountTable({ backupCounts, phoneCounts }: RecordCountTable
             aria-label={`${label}: ${backupCount} in the backup${phoneCount ? `, ${phoneCount} on this phone` : ''}`}
             className="flex-row items-center border-t border-border py-2.5"
           >
-            <Text color="textSecondary" className="flex-[4.5]">
+            <Text color="textSecondary" className="flex-[5]">
               {label}
             </Text>
             <Text weight="semibold" maxFontSizeMultiplier={1.4} className="flex-[3] text-right">
               {backupCount}
             </Text>
             {phoneCount ? (
-              <Text color="textMuted" maxFontSizeMultiplier={1.4} className="flex-[3] text-right">
+              <Text color="textMuted" maxFontSizeMultiplier={1.4} className="flex-[4] text-right">
                 {phoneCount}
               </Text>
             ) : null}
