@@ -1,4 +1,4 @@
-import { fillFields, getButton, getField, getText, tapButton } from './support/actions';
+import { fillFields, getButton, getField, getText, tapButton, tapTab } from './support/actions';
 import {
   choosePhoto,
   LABEL_PATH,
@@ -27,6 +27,16 @@ test('Review names the part of a description that matched no food', async ({ pag
   await submitDescription(page, 'injera, doro wat and an apple');
 
   await expect(getText(page, 'Not recognised, so not counted: “doro wat”')).toBeVisible();
+});
+
+test('a description that was not sent is kept across a restart', async ({ page }) => {
+  await openScanTab(page, 'Describe');
+  await fillFields(page, { 'What did you eat?': 'lentil soup' });
+
+  await page.reload();
+  await tapTab(page, 'Describe');
+
+  await expect(getField(page, 'What did you eat?')).toHaveValue('lentil soup');
 });
 
 test('a label picture reaches Today with the values that Tesseract read', async ({ page }) => {

@@ -60,6 +60,7 @@ test('photo and label', async ({ page }) => {
   await captureScreen(page, 'label-camera');
 
   await choosePhoto(page, LABEL_PATH);
+  await expect(page.getByRole('img', { name: 'Your photo' })).toHaveJSProperty('complete', true);
   await captureScreen(page, 'label-preview');
 
   await suspendScans(page);

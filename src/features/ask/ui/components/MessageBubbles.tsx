@@ -92,8 +92,8 @@ export function UnansweredBubble({ failureCode, onRetry }: UnansweredBubbleProps
         <Text color="textSecondary" className="flex-1">
           {(failureCode && FAILURE_MESSAGES[failureCode]) ?? 'This question wasn’t answered.'}
         </Text>
-        {onRetry && <Chip label="Retry" icon="refresh" onPress={onRetry} />}
       </View>
+      {onRetry && <Chip label="Retry" icon="refresh" onPress={onRetry} className="mt-1 self-end" />}
     </ReplyCard>
   );
 }

@@ -5,7 +5,11 @@ import { IconTile } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 
 const STARTERS = [
-  { text: 'What are some easy sources of protein?', icon: 'egg-outline', accent: 'blue' },
+  {
+    text: 'What are some easy sources of protein?',
+    icon: 'food-drumstick-outline',
+    accent: 'blue',
+  },
   { text: 'How can I eat more fibre?', icon: 'food-apple-outline', accent: 'orange' },
   { text: 'What should I eat before exercise?', icon: 'run', accent: 'pink' },
 ] as const;

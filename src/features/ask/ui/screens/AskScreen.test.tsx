@@ -84,7 +84,7 @@ test('sends today’s totals when the toggle is on', async () => {
       await addWater(database, { date: '2027-01-10', ml: 250 });
     },
   });
-  fireEvent(screen.getByRole('switch', { name: 'Include today’s totals' }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Include today’s totals'), 'valueChange', true);
 
   await sendQuestion();
 

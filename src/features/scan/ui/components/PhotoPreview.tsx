@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Shows the whole photo, in the height that the rest of the screen leaves. */
-export function PhotoPreview({ uri, children }: { uri: string; children?: ReactNode }) {
+export function PhotoPreview({ uri }: { uri: string }) {
   return (
-    <View className="min-h-40 grow overflow-hidden rounded-hero bg-cameraBackground">
+    <View className="min-h-40 grow overflow-hidden rounded-hero bg-border">
       <Image
         accessible
         accessibilityLabel="Your photo"
@@ -14,7 +13,6 @@ export function PhotoPreview({ uri, children }: { uri: string; children?: ReactN
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}
       />
-      {children}
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '@/features/meals/domain/foodItem';
 import { Button } from '@/shared/ui/Button';
-import { Chip } from '@/shared/ui/Chip';
 import { ScrollBody } from '@/shared/ui/Screen';
 import { TextField } from '@/shared/ui/TextField';
 import { getLengthError } from '@/shared/utils/textLength';
@@ -45,23 +44,24 @@ export function PhotoScanForm({ kind, notice, onSubmit }: PhotoScanFormProps) {
   return (
     <ScrollBody
       footer={
-        <Button
-          label={submitLabel}
-          icon="creation-outline"
-          isDisabled={error !== undefined}
-          onPress={onSubmit}
-        />
-      }
-    >
-      <PhotoPreview uri={photoUri}>
-        <View className="mt-auto items-end px-2.5 py-1.5">
-          <Chip
+        <View className="flex-row flex-wrap gap-2">
+          <Button
             label="Retake"
-            icon="camera-retake-outline"
+            variant="secondary"
             onPress={() => updateScanInput(kind, { photoUri: null })}
+            className="grow"
+          />
+          <Button
+            label={submitLabel}
+            icon="creation-outline"
+            isDisabled={error !== undefined}
+            onPress={onSubmit}
+            className="grow-[3]"
           />
         </View>
-      </PhotoPreview>
+      }
+    >
+      <PhotoPreview uri={photoUri} />
       <TextField
         label={fieldLabel}
         placeholder={placeholder}

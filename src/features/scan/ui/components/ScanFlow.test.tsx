@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { PermissionStatus } from 'expo';
 
 import { readMealsOnDate } from '@/features/meals/infrastructure/mealQueries';
@@ -43,7 +43,7 @@ function createDeferredReply() {
   return { reply: () => response, sendReply };
 }
 
-/** Scan requests get `replies` in order, and then a successful one. */
+/** Requests get `replies` in order, and then a successful one. */
 async function renderTab(
   tab: 'Describe' | 'Photo' | 'Label',
   replies: Reply[] = [],
@@ -273,6 +273,28 @@ describe('Label', () => {
     const body = await requests[0]?.text();
     expect(body).toContain('side=2000');
     expect(body).not.toContain('Rye bread');
+  });
+
+  test('a label read after "No match" is found by the next scan of that barcode', async () => {
+    const scanBarcode = async () => {
+      await pressControl('tab', 'Barcode');
+      const result = { type: 'ean13', data: '4006381333931' };
+      fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', result);
+      await advanceTime();
+    };
+    const { setOnline } = await renderTab('Label', [() => createErrorResponse(404, 'not_found')]);
+    await scanBarcode();
+    await pressButton('Scan the label');
+    await pressButton('Take photo');
+    await fillFields({ 'Product name (optional)': 'Rye bread' });
+    await pressButton('Read label');
+    await pressButton('Save lunch');
+    await setOnline(false);
+
+    await pressButton('Add dinner');
+    await scanBarcode();
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rye bread');
   });
 
   test('an unreadable label returns to the camera on Retake', async () => {
