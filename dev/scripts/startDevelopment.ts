@@ -19,7 +19,13 @@ async function startDevelopment(): Promise<void> {
 
   // A phone on the local network must reach the server, so it listens on every interface.
   const server = await startBackend({ databaseUrl, host: '0.0.0.0', ports });
-  const expoArguments = ['start', '--port', String(ports.bundler), ...process.argv.slice(2)];
+  const expoArguments = [
+    'start',
+    '--dev-client',
+    '--port',
+    String(ports.bundler),
+    ...process.argv.slice(2),
+  ];
   const bundler = spawn('expo', expoArguments, {
     cwd: path.resolve(__dirname, '..'),
     stdio: 'inherit',

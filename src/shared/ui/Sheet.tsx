@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalFrame } from './ModalFrame';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 
 interface SheetProps {
   title: string;
@@ -17,6 +18,8 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  // The previous action's toast would cover the sheet's controls.
+  useEffect(() => hideToast(), []);
   return (
     <ModalFrame label={title} onClose={onClose}>
       <KeyboardAvoidingView
