@@ -1,9 +1,8 @@
 import { App } from '@/app/App';
-import { useMealDraftStore } from '@/features/meals/application/mealDraftStore';
 import { updateSettings } from '@/features/preferences/infrastructure/settingsQueries';
-import { useSelectionStore } from '@/features/today/application/selectedDate';
 import { openJournalDatabase, type Database } from '@/shared/database/journalDatabase';
 import type { Services } from '@/shared/services/services';
+import { resetRegisteredStores } from '@/shared/utils/storeReset';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestServices } from './createTestServices';
@@ -41,9 +40,7 @@ export async function renderApp({
       });
     await seedJournal?.(database);
   });
-  useMealDraftStore.setState(useMealDraftStore.getInitialState());
-  useMealDraftStore.persist.clearStorage();
-  useSelectionStore.setState(useSelectionStore.getInitialState());
+  await resetRegisteredStores();
 
   const services = { ...createTestServices(connection), ...overrides };
   render(<App services={services} />);

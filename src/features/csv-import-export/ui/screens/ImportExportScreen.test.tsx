@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { weightEntries } from '@/shared/database/schema';
+import { pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
+
+async function pickFile(text, size = text.length) {
+  const app = await renderApp();
+  const readBytes = jest.fn(async () => new TextEncoder().encode(text));
+  jest
+    .spyOn(app.services.files, 'pickFile')
+    .mockResolvedValue({ name: 'export.csv', size, readBytes });
+  await pressControl('tab', 'Settings');
+  await pressButton(/Import and export/);
+  await pressButton('Choose a CSV file');
+  return {
+    readBytes,
+    readWeights: () => app.journal.runQuery((database) => database.select().from(weightEntries)),
+  };
+}
+
+test('imports with the answers to both questions', async () => {
+  const { readWeights } = await pickFile('Date,Weight\n3/4/2026,70');
+
+  await pressButton('3 April 2026');
+  await pressButton('Kilograms');
+  await pressButton('Import 1 weight');
+
+  expect(await readWeights()).toMatchObject([{ date: '2026-04-03', kg: 70 }]);
+});
+
+test('cancelling the preview saves nothing', async () => {
+  const { readWeights } = await pickFile('Date,Weight,Unit\n2026-04-03,70,kg');
+
+  await pressButton('Cancel');
+
+  expect(await readWeights()).toEqual([]);
+});
+
+test('refuses an oversized file without reading it', async () => {
+  const { readBytes } = await pickFile('', 25_000_001);
+
+  expect(screen.getByText(/larger than 25 MB/)).toBeOnTheScreen();
+  expect(readBytes).not.toHaveBeenCalled();
+});
