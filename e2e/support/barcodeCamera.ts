@@ -47,7 +47,8 @@ export const test = baseTest.extend<{ openCameraPage: OpenCameraPage }>({
     const errors: Error[] = [];
     await runTest(async (code, format = 'EAN13') => {
       await writeBarcodeVideo(videoPath, code, format);
-      const page = await browser.newPage({ permissions: ['camera'] });
+      const context = await browser.newContext({ permissions: ['camera'] });
+      const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error));
       return page;
     });

@@ -46,10 +46,19 @@ export function CameraGate({ reason, alternatives, children }: CameraGateProps) 
         title={isUndetermined ? 'Allow the camera' : 'Camera access is off'}
         message={reason}
       >
-        {isUndetermined ? (
-          <Button label="Continue" onPress={requestPermission} />
-        ) : (
-          <Button label="Open settings" icon="cog-outline" onPress={openSystemSettings} />
+        {permission.canAskAgain && (
+          <Button
+            label={isUndetermined ? 'Continue' : 'Allow the camera'}
+            onPress={requestPermission}
+          />
+        )}
+        {!isUndetermined && (
+          <Button
+            label="Open settings"
+            variant={permission.canAskAgain ? 'secondary' : 'primary'}
+            icon="cog-outline"
+            onPress={openSystemSettings}
+          />
         )}
         {alternatives}
       </StateView>

@@ -89,18 +89,26 @@ export function scaleFoodItem(item: FoodItem, factor: number): FoodItem {
   };
 }
 
-/** `150 g`, or `1 cup (158 g)` for a household unit of known weight. */
-export function formatAmount({
+type Amount = Pick<FoodItem, 'qty' | 'unit' | 'gramsPerUnit' | 'unitOptions'>;
+
+/** The amount in g or ml, such as `158 g`; null if it is unknown or `unit` is already g or ml. */
+export function formatMetricAmount({
   qty,
   unit,
   gramsPerUnit,
   unitOptions,
-}: Pick<FoodItem, 'qty' | 'unit' | 'gramsPerUnit' | 'unitOptions'>): string {
-  const amount = `${formatNumber(qty, 2)} ${unit}`;
-  if (unit === 'g' || unit === 'ml') return amount;
-  if (gramsPerUnit !== null) return `${amount} (${formatNumber(qty * gramsPerUnit)} g)`;
+}: Amount): string | null {
+  if (unit === 'g' || unit === 'ml') return null;
+  if (gramsPerUnit !== null) return `${formatNumber(qty * gramsPerUnit)} g`;
   const findBaseAmount = (name: string) =>
     unitOptions.find((option) => option.unit === name)?.baseAmount;
   const [unitSize, mlSize] = [findBaseAmount(unit), findBaseAmount('ml')];
-  return unitSize && mlSize ? `${amount} (${formatNumber((qty * unitSize) / mlSize)} ml)` : amount;
+  return unitSize && mlSize ? `${formatNumber((qty * unitSize) / mlSize)} ml` : null;
+}
+
+/** `150 g`, or `1 cup (158 g)` for a household unit of known weight. */
+export function formatAmount(item: Amount): string {
+  const amount = `${formatNumber(item.qty, 2)} ${item.unit}`;
+  const metricAmount = formatMetricAmount(item);
+  return metricAmount ? `${amount} (${metricAmount})` : amount;
 }

@@ -55,6 +55,8 @@ export function BarcodeScanner({ hint, paddingBottom, onScan, onTypeCode }: Barc
           })
         }
       />
+      {/* Keeps the white frame visible against white packaging. */}
+      <View className="absolute inset-0 bg-scrim opacity-60" />
       <Viewfinder />
       <View className="items-center gap-4 px-4" style={{ paddingBottom }}>
         <View className="rounded-full bg-cameraBackground px-4 py-2">

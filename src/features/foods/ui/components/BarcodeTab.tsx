@@ -73,7 +73,7 @@ export function BarcodeTab({
         alternatives={
           <Button
             label="Type a code"
-            variant="secondary"
+            variant="text"
             isLoading={isPending}
             onPress={() => setIsTyping(true)}
           />

@@ -41,8 +41,8 @@ export function MealDetailsCard() {
           value={parseLocalDate(date, time)}
           onChange={(value) => updateDraft({ time: toLocalTime(value) })}
         />
+        <SaveAsMealFields />
       </View>
-      <SaveAsMealFields />
     </Card>
   );
 }

@@ -13,11 +13,14 @@ function setSaveAsMeal(isChecked: boolean): void {
   updateDraft({ newSavedMeal: isChecked ? { id: randomUUID(), name } : null });
 }
 
+/** Children of a wrapping row: the checkbox ends the line, and the name takes a line of its own. */
 export function SaveAsMealFields() {
   const newSavedMeal = useMealDraftStore(({ draft }) => draft.newSavedMeal);
   return (
-    <View className="px-1">
-      <Checkbox label="Save as meal" isChecked={newSavedMeal !== null} onChange={setSaveAsMeal} />
+    <>
+      <View className="px-1">
+        <Checkbox label="Save as meal" isChecked={newSavedMeal !== null} onChange={setSaveAsMeal} />
+      </View>
       {newSavedMeal && (
         <TextField
           label="Meal name"
@@ -26,9 +29,9 @@ export function SaveAsMealFields() {
           value={newSavedMeal.name}
           onChangeText={(name) => updateDraft({ newSavedMeal: { ...newSavedMeal, name } })}
           error={getNameError(newSavedMeal.name)}
-          className="pb-2"
+          className="w-full pb-2 pt-1"
         />
       )}
-    </View>
+    </>
   );
 }

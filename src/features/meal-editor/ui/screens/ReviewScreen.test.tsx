@@ -152,7 +152,7 @@ test('converts to a portion chosen from the list of units', async () => {
   await openMealEditor(MANY_PORTIONS);
 
   await pressButton('More units');
-  await pressControl('radio', '1 can, prepared with water (500 g)');
+  await pressControl('radio', 'can, prepared with water 500 g');
 
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('0.4');
   expect(screen.getByRole('radio', { name: 'can, prepared with water' })).toBeChecked();

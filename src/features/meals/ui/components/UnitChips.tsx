@@ -9,7 +9,7 @@ import { Text } from '@/shared/ui/Text';
 import { truncateAtWord } from '@/shared/utils/truncateAtWord';
 
 import { convertUnit, type DraftItem } from '../../domain/draftItem';
-import { formatAmount } from '../../domain/foodItem';
+import { formatMetricAmount } from '../../domain/foodItem';
 import { isMeasuredUnit } from '../../domain/units';
 
 export const MAX_CHIP_LABEL_LENGTH = 10;
@@ -44,7 +44,10 @@ function UnitSheet({ item, onSelect, onClose }: UnitChipsProps & { onClose: () =
               color={unit === item.unit ? 'primaryText' : 'textMuted'}
             />
             <Text variant="label" className="flex-1">
-              {formatAmount({ ...convertUnit(item, unit), qty: 1 })}
+              {unit}
+            </Text>
+            <Text color="textMuted">
+              {formatMetricAmount({ ...convertUnit(item, unit), qty: 1 })}
             </Text>
           </Pressable>
         ))}

@@ -30,7 +30,7 @@ export function SavedMealCard({ savedMeal, onPress, onOpenMenu }: SavedMealCardP
       <PressableCard label={`${name}, ${summary}`} onPress={onPress} className="grow p-1.5">
         <SavedMealPicture id={id} photoUri={photoUri} className="h-28" />
         <View className="px-2 pb-1.5 pt-2">
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={2} className="pr-5">
             {name}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -38,8 +38,13 @@ export function SavedMealCard({ savedMeal, onPress, onOpenMenu }: SavedMealCardP
           </Text>
         </View>
       </PressableCard>
-      <View className="absolute right-4 top-4">
-        <IconButton icon="dots-vertical" label={`Options for ${name}`} onPress={onOpenMenu} />
+      <View className="absolute right-1.5 top-[123px]">
+        <IconButton
+          icon="dots-vertical"
+          label={`Options for ${name}`}
+          tone="plain"
+          onPress={onOpenMenu}
+        />
       </View>
     </View>
   );

@@ -39,7 +39,7 @@ export function SavedMealPicture({ id, photoUri, className }: SavedMealPicturePr
         <Image
           source={photos.getPhotoUri(photoUri)}
           recyclingKey={photoUri}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           style={{ position: 'absolute', width: '100%', height: '100%' }}
         />

@@ -79,7 +79,7 @@ export function SavedMealEditorScreen({ navigation }: ScreenProps<'SavedMealEdit
       <Header
         hasBackButton
         title={isExisting ? 'Edit saved meal' : 'New saved meal'}
-        subtitle={isExisting ? 'Past days stay as they are' : 'Log it again in one tap'}
+        subtitle={isExisting ? 'Past days stay as they are' : 'A recipe or a regular meal'}
       />
       <ScrollBody footer={<SavedMealSaveBar onInvalid={showErrors} />}>
         <SavedMealFields isSubmitted={isSubmitted} />

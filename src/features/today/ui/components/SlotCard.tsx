@@ -39,7 +39,7 @@ function MealRow({ meal }: { meal: Meal }) {
       {meal.photoUri && (
         <Image
           source={photos.getPhotoUri(meal.photoUri)}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           style={{ width: 32, height: 32, borderRadius: 8 }}
         />
