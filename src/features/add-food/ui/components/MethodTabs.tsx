@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import type { AddFoodTab } from '@/shared/navigation/routes';
@@ -38,8 +39,15 @@ interface MethodTabsProps {
 }
 
 export function MethodTabs({ visibleTabs, selectedTab, onSelect }: MethodTabsProps) {
+  const scrollView = useRef<ScrollView>(null);
+  // On a narrow phone, a button in another tab can select a tab that is scrolled out of view.
+  useEffect(() => {
+    if (selectedTab === 'label') scrollView.current?.scrollToEnd({ animated: false });
+    if (selectedTab === 'search') scrollView.current?.scrollTo({ x: 0, animated: false });
+  }, [selectedTab]);
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}

@@ -152,7 +152,8 @@ test('converts to a portion chosen from the list of units', async () => {
   await openMealEditor(MANY_PORTIONS);
 
   await pressButton('More units');
-  await pressControl('radio', 'can, prepared with water 500 g');
+  expect(screen.getByText('500 g')).toBeOnTheScreen();
+  await pressControl('radio', 'can, prepared with water');
 
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('0.4');
   expect(screen.getByRole('radio', { name: 'can, prepared with water' })).toBeChecked();

@@ -15,8 +15,9 @@ import { isMeasuredUnit } from '../../domain/units';
 export const MAX_CHIP_LABEL_LENGTH = 10;
 
 function formatChipLabel(unit: string): string {
-  const label = truncateAtWord(unit, MAX_CHIP_LABEL_LENGTH);
-  return label === unit ? unit : `${label}…`;
+  if (unit.length <= MAX_CHIP_LABEL_LENGTH) return unit;
+  // The ellipsis is about as wide as two letters.
+  return `${truncateAtWord(unit, MAX_CHIP_LABEL_LENGTH - 2)}…`;
 }
 
 interface UnitChipsProps {
