@@ -7,6 +7,7 @@ import {
   tapTab,
 } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
+import { loadSampleJournal } from '../support/sampleJournal';
 import { expect, test } from '../support/test';
 import { pickDateTime, startFirstFast } from '../support/wellbeingActions';
 
@@ -66,9 +67,7 @@ test('weight with few entries', async ({ page }) => {
 });
 
 test('weight and fasting over ten years', async ({ page }) => {
-  await tapButton(page, 'Developer panel');
-  await tapButton(page, 'Load ten years');
-  await expect(getButton(page, 'Load ten years')).toBeHidden({ timeout: 180_000 });
+  await loadSampleJournal(page, 'ten years');
   await tapButton(page, /^Weight: .* kg/);
   await captureScreen(page, 'weight-month');
   await page.getByRole('radio', { name: 'All' }).click();

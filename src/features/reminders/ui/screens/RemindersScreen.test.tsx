@@ -231,5 +231,13 @@ describe('with permission', () => {
 
       expect(await screen.findByRole('button', { name: 'End fast' })).toBeOnTheScreen();
     });
+
+    test('for a backup opens Backup & Restore', async () => {
+      await renderWithReminders({ isBackupEnabled: true });
+
+      await pressNextReminder();
+
+      expect(await screen.findByRole('heading', { name: 'Backup & Restore' })).toBeOnTheScreen();
+    });
   });
 });
