@@ -179,6 +179,26 @@ async fn sends_attached_totals_to_the_model(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn sends_attached_macro_targets_to_the_model(pool: PgPool) {
+    let model = ModelStub::with_text("Fine.").await;
+    let subscriber = model.create_subscriber(&pool, &[]).await;
+    let context = json!({
+        "kcal": 0, "proteinG": 0, "carbsG": 0, "fatG": 0,
+        "proteinTargetG": 120, "carbsTargetG": 220, "fatTargetG": 70,
+    });
+
+    subscriber
+        .send_json("/ai/ask", json!({ "text": "Dinner?", "context": context }))
+        .await;
+
+    let bodies = model.list_request_bodies().await;
+    let system_prompt = bodies[0]["messages"][0]["content"].as_str().unwrap();
+    assert!(system_prompt.ends_with(
+        "120 g daily protein target, 220 g daily carbohydrate target, 70 g daily fat target."
+    ));
+}
+
+#[sqlx::test]
 async fn rejects_input_outside_the_limits(pool: PgPool) {
     let subscriber = Subscriber::new(&pool, &[]).await;
     let message = json!({ "role": "user", "text": "Hello" });

@@ -22,7 +22,7 @@ pub struct AskRequest {
     pub history: Vec<HistoryMessage>,
 }
 
-/// Today's totals, sent only when the user attaches them.
+/// Today's totals and the daily targets, sent only when the user attaches them.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DayTotals {
@@ -38,6 +38,12 @@ pub struct DayTotals {
     pub water_ml: Option<f64>,
     #[schema(minimum = 0)]
     pub kcal_target: Option<f64>,
+    #[schema(minimum = 0)]
+    pub protein_target_g: Option<f64>,
+    #[schema(minimum = 0)]
+    pub carbs_target_g: Option<f64>,
+    #[schema(minimum = 0)]
+    pub fat_target_g: Option<f64>,
 }
 
 #[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
@@ -64,6 +70,9 @@ impl DayTotals {
             (Some(self.fat_g), "g fat"),
             (self.water_ml, "ml water"),
             (self.kcal_target, "kcal daily target"),
+            (self.protein_target_g, "g daily protein target"),
+            (self.carbs_target_g, "g daily carbohydrate target"),
+            (self.fat_target_g, "g daily fat target"),
         ]
         .into_iter()
         .filter_map(|(value, description)| Some((value?, description)))
