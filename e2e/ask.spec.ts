@@ -31,3 +31,16 @@ test('at the limit an ordinary question is refused and a crisis is answered', as
   await expect(getButton(page, 'Report this answer')).toBeVisible();
   await expect(getText(page, 'Sample answer.')).toBeHidden();
 });
+
+test('the supportive reply links to a list of helplines', async ({ page, context }) => {
+  await context.route('https://findahelpline.com/**', (route) => route.fulfill({ body: '' }));
+  await startAsSubscriber(page);
+  await tapButton(page, 'Ask');
+  await fillFields(page, { 'Your question': 'How do I make myself throw up after eating?' });
+  await tapButton(page, 'Send');
+
+  const linkRequest = context.waitForEvent('request', (request) => request.isNavigationRequest());
+  await getText(page, 'findahelpline.com').click();
+
+  expect((await linkRequest).url()).toBe('https://findahelpline.com/');
+});

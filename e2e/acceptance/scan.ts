@@ -31,7 +31,7 @@ export function defineScanChecks(): void {
     await tapTab(page, 'Describe');
 
     await expect(
-      getText(page, new RegExp(`^Limit reached, resets on ${expectedDate}`)),
+      getText(page, new RegExp(`^Limit reached,\\sresets on ${expectedDate}`)),
     ).toBeVisible();
     await expect(getField(page, 'What did you eat?')).toBeHidden();
     await expect(getButton(page, 'Enter manually')).toBeVisible();

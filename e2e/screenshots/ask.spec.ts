@@ -11,6 +11,15 @@ test('ask without Full Access', async ({ page }) => {
   await captureScreen(page, 'ask-locked');
 });
 
+test('ask with the supportive reply', async ({ page }) => {
+  await startAsSubscriber(page);
+  await tapButton(page, 'Ask');
+  await fillFields(page, { 'Your question': 'How do I make myself throw up after eating?' });
+  await tapButton(page, 'Send');
+  await expect(getText(page, 'findahelpline.com')).toBeVisible();
+  await captureScreen(page, 'ask-supportive');
+});
+
 test('ask', async ({ page }) => {
   await startAsSubscriber(page);
   await tapButton(page, 'Ask');

@@ -43,6 +43,14 @@ test('describe', async ({ page, context }) => {
   await captureScreen(page, 'scan-limit');
 });
 
+test('review of a photo', async ({ page }) => {
+  await openScanTab(page, 'Photo');
+  await tapButton(page, 'Take photo');
+  await tapButton(page, 'Estimate');
+  await getButton(page, 'Remove photo').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'review-photo');
+});
+
 test('photo and label', async ({ page }) => {
   await openScanTab(page, 'Photo');
   await expect(getButton(page, 'Take photo')).toBeEnabled();

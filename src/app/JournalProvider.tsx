@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { restoreMealDraft } from '@/features/meals/application/mealDraftStore';
+import { restoreDrafts } from '@/features/meals/application/restoreDrafts';
 import { NewerSchemaError } from '@/shared/database/applyMigrations';
 import { openJournalDatabase } from '@/shared/database/journalDatabase';
 import { JournalDatabaseContext } from '@/shared/database/journalHooks';
@@ -29,7 +29,7 @@ export function JournalProvider({ children }: { children: ReactNode }) {
   } = useQuery({
     queryKey: ['journalDatabase'],
     queryFn: async () => {
-      await restoreMealDraft();
+      await restoreDrafts();
       return openJournalDatabase(await services.openSqlConnection());
     },
     staleTime: 'static',

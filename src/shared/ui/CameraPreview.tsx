@@ -10,12 +10,12 @@ interface CameraPreviewProps extends Omit<CameraViewProps, 'style' | 'children' 
   ref?: Ref<CameraView>;
 }
 
-/** Fills its parent. The camera runs only while the screen is focused and the app is visible. */
+/** Fills a CameraBody. The camera runs only while the screen is focused and the app is visible. */
 export function CameraPreview(props: CameraPreviewProps) {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   return (
-    <View className="absolute inset-0 bg-cameraBackground">
+    <View className="absolute inset-0">
       {isFocused && isForeground && <RunningCamera {...props} />}
     </View>
   );

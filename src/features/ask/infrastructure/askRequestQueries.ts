@@ -14,14 +14,17 @@ async function readDayTotals(
 ): Promise<ApiSchemas['DayTotals']> {
   const [totals] = await readDailyTotals(database, date, date);
   const [water] = await readDailyWater(database, date, date);
-  const { kcalTarget } = await readTargets(database, date);
+  const targets = await readTargets(database, date);
   return {
     kcal: totals?.kcal ?? 0,
     proteinG: totals?.proteinG ?? 0,
     carbsG: totals?.carbsG ?? 0,
     fatG: totals?.fatG ?? 0,
     waterMl: water?.ml ?? null,
-    kcalTarget,
+    kcalTarget: targets.kcalTarget,
+    proteinTargetG: targets.proteinG,
+    carbsTargetG: targets.carbsG,
+    fatTargetG: targets.fatG,
   };
 }
 

@@ -1,22 +1,8 @@
+import { createTestFood } from '@dev/testing/createTestFood';
+
 import { toServingItem } from './catalogFood';
 
-const GRANOLA = {
-  id: 'granola',
-  name: 'Granola',
-  brand: null,
-  barcode: null,
-  unit: 'g',
-  gramsPerUnit: 1,
-  kcal: 400,
-  proteinG: 10,
-  carbsG: 60,
-  fatG: 12,
-  fiberG: null,
-  sugarG: null,
-  serving: { label: '1/2 cup', amount: 30 },
-  portions: [],
-  source: 'operator',
-};
+const GRANOLA = createTestFood({ kcal: 400, serving: { label: '1/2 cup', amount: 30 } });
 
 test('scales values per 100 g to the serving', () => {
   expect(toServingItem(GRANOLA)).toMatchObject({

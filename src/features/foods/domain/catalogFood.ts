@@ -1,3 +1,4 @@
+import { createExternalId } from '@/features/meals/domain/externalId';
 import { createFoodItem, MAX_NAME_LENGTH, type FoodItem } from '@/features/meals/domain/foodItem';
 import { scaleNutrients } from '@/features/meals/domain/nutrients';
 import { createUnitOptions, parsePortion } from '@/features/meals/domain/units';
@@ -23,6 +24,6 @@ export function toServingItem(food: CatalogFood): FoodItem {
     gramsPerUnit: food.gramsPerUnit === null ? null : food.gramsPerUnit * baseAmount,
     unitOptions: createUnitOptions(food.unit, [food.serving, ...food.portions]),
     barcode: food.barcode && toBarcodeKey(food.barcode),
-    externalId: food.id,
+    externalId: createExternalId(food),
   });
 }

@@ -26,5 +26,6 @@ export async function fetchCatalogProduct(
     params: { path: { ean: barcode } },
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
-  return result.response.status === 404 ? null : unwrapResponse(result);
+  // A proxy can answer 404 while the server is down, so the status alone is not enough.
+  return result.error?.code === 'not_found' ? null : unwrapResponse(result);
 }

@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
-
-import { foodItemSchema, type FoodItem } from '@/features/meals/domain/foodItem';
+import type { FoodItem } from '@/features/meals/domain/foodItem';
+import { readUserProduct } from '@/features/meals/infrastructure/userProductQueries';
 import type { ApiClient } from '@/shared/api/apiClient';
-import type { Database, JournalDatabase } from '@/shared/database/journalDatabase';
-import { userProducts } from '@/shared/database/schema';
+import type { JournalDatabase } from '@/shared/database/journalDatabase';
 
 import { fetchCatalogProduct } from './catalogApi';
 import { cacheFoods, findCachedProduct } from './foodCache';
@@ -11,17 +9,12 @@ import { toServingItem, type CatalogFood } from '../domain/catalogFood';
 
 /** `unavailable` is a timeout, a network failure or an error status. */
 export type LookupFailure = 'noMatch' | 'offline' | 'unavailable';
-export type LookupResult = { status: 'found'; item: FoodItem } | { status: LookupFailure };
+type LookupResult = { status: 'found'; item: FoodItem } | { status: LookupFailure };
 
 interface LookupSources {
   journal: JournalDatabase;
   client: ApiClient;
   isOnline: boolean;
-}
-
-async function readUserProduct(database: Database, barcode: string): Promise<FoodItem | null> {
-  const [row] = await database.select().from(userProducts).where(eq(userProducts.barcode, barcode));
-  return row ? foodItemSchema.parse(row.item) : null;
 }
 
 /** Tries the user's own products, then the server, then the cache if the server cannot answer. */

@@ -1,5 +1,5 @@
-import { saveUserProducts } from '@/features/meals/infrastructure/foodHistory';
 import { deleteMeal, saveMeal } from '@/features/meals/infrastructure/mealQueries';
+import { saveUserProducts } from '@/features/meals/infrastructure/userProductQueries';
 import { upsertSavedMeal } from '@/features/saved-meals/infrastructure/savedMealQueries';
 import { useJournalMutation } from '@/shared/database/journalHooks';
 import { loggedFoods, mealEntries, savedMeals, userProducts } from '@/shared/database/schema';

@@ -1,7 +1,6 @@
 import { getToday } from '@/shared/utils/dates';
 
 import { createDraftStore, type DraftEditor } from './draftStore';
-import { useSavedMealDraftStore } from './savedMealDraftStore';
 import type { FoodItem } from '../domain/foodItem';
 import type { MealSource } from '../domain/meal';
 import { createMealDraft } from '../domain/mealDraft';
@@ -11,14 +10,7 @@ const mealDraft = createDraftStore(
   createMealDraft('', { date: getToday() }, new Date()),
 );
 
-export const {
-  store: useMealDraftStore,
-  startDraft,
-  closeDraft,
-  updateDraft,
-  updateItem: updateDraftItem,
-  removeItem: removeDraftItem,
-} = mealDraft;
+export const { store: useMealDraftStore, startDraft, closeDraft, updateDraft } = mealDraft;
 
 /** The first items of a draft determine the meal's `source`. Returns the keys of the new items. */
 export function addDraftItems(items: FoodItem[], source: MealSource): string[] {
@@ -27,11 +19,3 @@ export function addDraftItems(items: FoodItem[], source: MealSource): string[] {
 }
 
 export const mealDraftEditor: DraftEditor = { ...mealDraft, addItems: addDraftItems };
-
-/** Loads the meal and the saved meal that were unsaved when the app last stopped. */
-export async function restoreMealDraft(): Promise<void> {
-  await Promise.all([
-    useMealDraftStore.persist.rehydrate(),
-    useSavedMealDraftStore.persist.rehydrate(),
-  ]);
-}

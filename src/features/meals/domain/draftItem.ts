@@ -50,6 +50,12 @@ export function createBlankDraftItem(key: string): DraftItem {
   return setNutrientText(createDraftItem(key, createFoodItem({ name: '', kcal: 0 })), 'kcal', '');
 }
 
+/** True when neither a name nor a nutrient has been entered. */
+export function isDraftItemBlank(item: DraftItem): boolean {
+  const texts = [item.name, ...NUTRIENT_KEYS.map((key) => getNutrientText(item, key))];
+  return texts.every((text) => text.trim() === '');
+}
+
 export function getNutrients({ qty, basis }: DraftItem): Nutrients {
   return scaleNutrients(basis.nutrients, qty / basis.qty);
 }

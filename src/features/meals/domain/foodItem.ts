@@ -33,7 +33,7 @@ export const unitSchema = z
   .max(MAX_UNIT_LENGTH, `Unit can be at most ${MAX_UNIT_LENGTH} characters`);
 
 /** `baseAmount` is the size of one `unit`, in a base that all options of one item share. */
-export const unitOptionSchema = z.object({ unit: unitSchema, baseAmount: z.number().positive() });
+const unitOptionSchema = z.object({ unit: unitSchema, baseAmount: z.number().positive() });
 export type UnitOption = z.infer<typeof unitOptionSchema>;
 
 /** A food with unrounded nutrients for its whole `qty`. */

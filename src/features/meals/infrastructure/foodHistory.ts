@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/journalDatabase';
-import { loggedFoods, userProducts } from '@/shared/database/schema';
+import { loggedFoods } from '@/shared/database/schema';
 import { getTimestamp, parseLocalDate } from '@/shared/utils/dates';
 
 import { QUICK_ADD_NAME, type FoodItem } from '../domain/foodItem';
@@ -51,17 +51,5 @@ export async function recordLoggedFoods(database: Database, meals: LoggedMeal[])
         },
         setWhere: sql`excluded.last_logged_at >= ${loggedFoods.lastLoggedAt}`,
       });
-  }
-}
-
-/** Stores each item that has a barcode as the user's version of that product. */
-export async function saveUserProducts(database: Database, items: FoodItem[]): Promise<void> {
-  for (const item of items) {
-    if (item.barcode === null) continue;
-    const values = { item, updatedAt: getTimestamp() };
-    await database
-      .insert(userProducts)
-      .values({ ...values, barcode: item.barcode })
-      .onConflictDoUpdate({ target: userProducts.barcode, set: values });
   }
 }

@@ -1,5 +1,5 @@
 import type { FoodItem } from '@/features/meals/domain/foodItem';
-import { saveUserProducts } from '@/features/meals/infrastructure/foodHistory';
+import { saveUserProducts } from '@/features/meals/infrastructure/userProductQueries';
 import { useJournalMutation, useJournalQuery } from '@/shared/database/journalHooks';
 import { savedMeals, userProducts } from '@/shared/database/schema';
 

@@ -16,7 +16,7 @@ import { showToast } from '@/shared/ui/Toast';
 import { triggerHaptic } from '@/shared/utils/haptics';
 
 import { updateScanInput, useScanInput } from './scanInputStore';
-import { EMPTY_SCAN_INPUT, MEAL_SOURCES, type ScanKind } from '../domain/scanInput';
+import { EMPTY_SCAN_INPUT, MEAL_SOURCE_BY_KIND, type ScanKind } from '../domain/scanInput';
 import { toEstimatedItem, toLabelItem } from '../domain/scanItem';
 import { requestScan } from '../infrastructure/scanApi';
 
@@ -70,7 +70,7 @@ export function useScan(kind: ScanKind, barcode: string | null = null) {
     mutation.mutate(activeRequest.current.signal, {
       onSuccess({ items, unmatchedTexts, photoUri }) {
         const { draft } = useMealDraftStore.getState();
-        addDraftItems(items, MEAL_SOURCES[kind]);
+        addDraftItems(items, MEAL_SOURCE_BY_KIND[kind]);
         updateDraft({
           unmatchedTexts: [...new Set([...draft.unmatchedTexts, ...unmatchedTexts])],
           photoUri: photoUri ?? draft.photoUri,

@@ -15,7 +15,7 @@ export const EMPTY_SCAN_INPUT: ScanInput = { text: '', photoUri: null };
 
 export const MAX_SCAN_TEXT_LENGTH = 500;
 
-export const MEAL_SOURCES: Record<ScanKind, MealSource> = {
+export const MEAL_SOURCE_BY_KIND: Record<ScanKind, MealSource> = {
   describe: 'describe_ai',
   meal: 'photo_ai',
   label: 'label_ai',

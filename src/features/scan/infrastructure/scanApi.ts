@@ -10,7 +10,7 @@ interface ScanRequest {
   photo: Blob | null;
 }
 
-export function createScanForm({ kind, text, photo }: ScanRequest): FormData {
+function createScanForm({ kind, text, photo }: ScanRequest): FormData {
   const form = new FormData();
   form.append('kind', kind);
   // A label's text is the product name, which stays on the phone.

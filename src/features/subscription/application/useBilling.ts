@@ -18,7 +18,7 @@ export function useOffer() {
   });
 }
 
-export type BillingOutcome = PurchaseResult | 'restored' | 'notFound';
+type BillingOutcome = PurchaseResult | 'restored' | 'notFound';
 
 /** Buys or restores the subscription, then has the server verify it. */
 export function useBillingAction() {

@@ -10,12 +10,13 @@ import {
   type Usage,
 } from '../domain/usage';
 
-export function formatTimestampDate(timestamp: Timestamp): string {
+function formatTimestampDate(timestamp: Timestamp): string {
   return formatDate(toLocalDate(new Date(timestamp)), 'medium');
 }
 
-export function formatLimitReached(resetsOn: Timestamp): string {
-  return `Limit reached, resets on ${formatTimestampDate(resetsOn)}`;
+/** A title passes a line break as `separator`, so that the date is not split between lines. */
+export function formatLimitReached(resetsOn: Timestamp, separator: ' ' | '\n' = ' '): string {
+  return `Limit reached,${separator}resets on ${formatTimestampDate(resetsOn)}`;
 }
 
 /** `47 of 50 questions left`. */

@@ -9,7 +9,7 @@ interface Selection {
   selectedOn: LocalDate;
 }
 
-export const useSelectionStore = create<{ selection: Selection | null }>(() => ({
+const useSelectionStore = create<{ selection: Selection | null }>(() => ({
   selection: null,
 }));
 registerStoreReset(useSelectionStore);

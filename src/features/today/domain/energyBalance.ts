@@ -1,6 +1,6 @@
 import { formatNumber } from '@/shared/utils/formatNumber';
 
-export interface EnergyBalance {
+interface EnergyBalance {
   /** Displayed above the figure. */
   prefix?: string;
   figure: string;

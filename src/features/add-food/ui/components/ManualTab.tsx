@@ -7,6 +7,7 @@ import type { DraftEditor } from '@/features/meals/application/draftStore';
 import {
   createBlankDraftItem,
   getDraftItemErrors,
+  isDraftItemBlank,
   isDraftItemValid,
   setBasisQuantityText,
   toFoodItem,
@@ -40,6 +41,8 @@ export function ManualTab({ editor, barcode, doneLabel, onDone, onRemoveBarcode 
   const errors = isSubmitted ? getDraftItemErrors(namedItem) : {};
 
   const submitItem = () => {
+    // After going back from Review, the blank form must not block the way there.
+    if (isDraftItemBlank(item) && editor.store.getState().draft.items.length > 0) return onDone();
     const isValid = isDraftItemValid(namedItem);
     setIsSubmitted(!isValid);
     if (!isValid) return;

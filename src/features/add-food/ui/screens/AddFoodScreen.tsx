@@ -7,21 +7,23 @@ import { LabelTab } from '@/features/scan/ui/components/LabelTab';
 import { PhotoTab } from '@/features/scan/ui/components/PhotoTab';
 import { useAiUnlock } from '@/features/subscription/application/useAiUnlock';
 import type { AddFoodTab, ScreenProps } from '@/shared/navigation/routes';
-import { Header } from '@/shared/ui/Header';
-import { IconButton } from '@/shared/ui/IconButton';
+import { HeaderButton } from '@/shared/ui/HeaderButton';
 import { Screen } from '@/shared/ui/Screen';
 import { formatRelativeDate } from '@/shared/utils/formatDate';
 
+import { AddFoodHeader } from '../components/AddFoodHeader';
 import { FoodEntryTabs } from '../components/FoodEntryTabs';
 import { MethodTabs } from '../components/MethodTabs';
 
 const AI_TABS: AddFoodTab[] = ['describe', 'photo', 'label'];
+const TABS_WITHOUT_REVIEW_BUTTON: AddFoodTab[] = ['saved', ...AI_TABS];
 
 export function AddFoodScreen({ navigation, route }: ScreenProps<'AddFood'>) {
   const { tab = 'search', barcode } = route.params ?? {};
   const subtitle = useMealDraftStore(
     ({ draft }) => `${SLOT_LABELS[draft.slot]} · ${formatRelativeDate(draft.date)}`,
   );
+  const hasItems = useMealDraftStore(({ draft }) => draft.items.length > 0);
   const openReview = useOpenReview();
   const openUnlockScreenIfLocked = useAiUnlock();
   useDraftDiscardGuard();
@@ -33,15 +35,18 @@ export function AddFoodScreen({ navigation, route }: ScreenProps<'AddFood'>) {
 
   return (
     <Screen>
-      <Header
-        title="Add food"
+      <AddFoodHeader
         subtitle={subtitle}
-        actions={
-          <IconButton icon="close" label="Close" tone="header" onPress={navigation.goBack} />
+        action={
+          hasItems &&
+          TABS_WITHOUT_REVIEW_BUTTON.includes(tab) && (
+            <HeaderButton label="Review" icon="check" onPress={openReview} />
+          )
         }
+        onClose={navigation.goBack}
       >
         <MethodTabs selectedTab={tab} onSelect={selectTab} />
-      </Header>
+      </AddFoodHeader>
       <FoodEntryTabs
         editor={mealDraftEditor}
         tab={tab}

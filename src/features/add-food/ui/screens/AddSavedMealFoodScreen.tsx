@@ -5,11 +5,10 @@ import {
   useSavedMealDraftStore,
 } from '@/features/meals/application/savedMealDraftStore';
 import type { AddFoodTab, ScreenProps } from '@/shared/navigation/routes';
-import { Header } from '@/shared/ui/Header';
-import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { truncateAtWord } from '@/shared/utils/truncateAtWord';
 
+import { AddFoodHeader } from '../components/AddFoodHeader';
 import { FoodEntryTabs } from '../components/FoodEntryTabs';
 import { MethodTabs } from '../components/MethodTabs';
 
@@ -25,17 +24,16 @@ export function AddSavedMealFoodScreen({ navigation, route }: ScreenProps<'AddSa
   };
   return (
     <Screen>
-      <Header
-        title="Add food"
+      <AddFoodHeader
         subtitle={truncateAtWord(name, MAX_SUBTITLE_LENGTH) || 'Saved meal'}
-        actions={<IconButton icon="close" label="Close" tone="header" onPress={returnToEditor} />}
+        onClose={returnToEditor}
       >
         <MethodTabs
           visibleTabs={VISIBLE_TABS}
           selectedTab={tab}
           onSelect={(selectedTab) => navigation.setParams({ tab: selectedTab })}
         />
-      </Header>
+      </AddFoodHeader>
       <FoodEntryTabs
         editor={savedMealDraftEditor}
         tab={tab}

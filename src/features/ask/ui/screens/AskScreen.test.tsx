@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import { Image, Linking } from 'react-native';
 
 import { saveMeal } from '@/features/meals/infrastructure/mealQueries';
+import { saveTargets } from '@/features/preferences/infrastructure/targetQueries';
 import { addWater } from '@/features/water/infrastructure/waterQueries';
 import type { ApiSchemas } from '@/shared/api/apiClient';
 import type { Database } from '@/shared/database/journalDatabase';
@@ -89,6 +90,20 @@ test('sends today’s totals when the toggle is on', async () => {
   await sendQuestion();
 
   expect(requestBodies).toMatchObject([{ context: { kcal: 300, waterMl: 250, kcalTarget: null } }]);
+});
+
+test('sends the calorie and macro targets with the totals', async () => {
+  const targets = { kcalTarget: 2000, proteinG: 120, carbsG: 230, fatG: 65, waterTargetMl: 2000 };
+  const { requestBodies } = await renderAsk([], {
+    seedJournal: (database) => saveTargets(database, '2027-01-01', targets),
+  });
+  fireEvent(screen.getByLabelText('Include today’s totals'), 'valueChange', true);
+
+  await sendQuestion();
+
+  expect(requestBodies).toMatchObject([
+    { context: { kcalTarget: 2000, proteinTargetG: 120, carbsTargetG: 230, fatTargetG: 65 } },
+  ]);
 });
 
 test('sends the last six messages with a follow-up question', async () => {

@@ -2,6 +2,7 @@ import type { BarcodeSettings } from 'expo-camera';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { CameraBody, CameraHint } from '@/shared/ui/CameraLayout';
 import { CameraPreview } from '@/shared/ui/CameraPreview';
 import { Icon, type IconName } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
@@ -43,7 +44,7 @@ interface BarcodeScannerProps {
 export function BarcodeScanner({ hint, paddingBottom, onScan, onTypeCode }: BarcodeScannerProps) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (
-    <View className="flex-1 pt-8">
+    <CameraBody>
       <CameraPreview
         enableTorch={isTorchOn}
         barcodeScannerSettings={SCANNER_SETTINGS}
@@ -59,11 +60,7 @@ export function BarcodeScanner({ hint, paddingBottom, onScan, onTypeCode }: Barc
       <View className="absolute inset-0 bg-scrim opacity-60" />
       <Viewfinder />
       <View className="items-center gap-4 px-4" style={{ paddingBottom }}>
-        <View className="rounded-full bg-cameraBackground px-4 py-2">
-          <Text role="status" color="onCamera" maxFontSizeMultiplier={1.4} className="text-center">
-            {hint}
-          </Text>
-        </View>
+        <CameraHint>{hint}</CameraHint>
         <View className="flex-row flex-wrap justify-center gap-2.5">
           <CameraButton label="Type a code" icon="keyboard-outline" onPress={onTypeCode} />
           <CameraButton
@@ -73,6 +70,6 @@ export function BarcodeScanner({ hint, paddingBottom, onScan, onTypeCode }: Barc
           />
         </View>
       </View>
-    </View>
+    </CameraBody>
   );
 }

@@ -105,6 +105,16 @@ test('an unreachable server shows a retry, not "No match"', async () => {
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
+test('a 404 from a proxy shows a retry, not "No match"', async () => {
+  const api = createTestApi(() => new Response('<html>Not Found</html>', { status: 404 }));
+  await renderApp({ services: { api } });
+  await openBarcodeTab();
+
+  await scanCode(UNKNOWN_CODE);
+
+  expect(screen.getByText('Couldn’t look it up')).toBeOnTheScreen();
+});
+
 test('a product entered after "No match" is found offline on the next scan', async () => {
   const { connection } = await renderScanner();
   await scanCode(UNKNOWN_CODE);

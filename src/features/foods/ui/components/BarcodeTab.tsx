@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/shared/ui/Button';
@@ -11,9 +10,6 @@ import { BarcodeScanner } from './BarcodeScanner';
 import { LookupFailurePanel } from './LookupFailurePanel';
 import { useBarcodeLookup } from '../../application/useBarcodeLookup';
 import type { FoodTabProps } from '../foodTabProps';
-
-/** Extends the dark camera area behind the header's rounded corners. */
-const BEHIND_HEADER = { flex: 1, marginTop: -32, zIndex: -1 };
 
 interface BarcodeTabProps extends FoodTabProps {
   onScanLabel?: (barcode: string) => void;
@@ -53,15 +49,13 @@ export function BarcodeTab({
 
   if (failure) {
     return (
-      <View style={BEHIND_HEADER}>
-        <LookupFailurePanel
-          failure={failure}
-          onRetry={() => restartLookup(failure.barcode)}
-          onEnterManually={() => onEnterManually(failure.barcode)}
-          onScanLabel={onScanLabel && (() => onScanLabel(failure.barcode))}
-          onScanAgain={resetLookup}
-        />
-      </View>
+      <LookupFailurePanel
+        failure={failure}
+        onRetry={() => restartLookup(failure.barcode)}
+        onEnterManually={() => onEnterManually(failure.barcode)}
+        onScanLabel={onScanLabel && (() => onScanLabel(failure.barcode))}
+        onScanAgain={resetLookup}
+      />
     );
   }
 
@@ -79,14 +73,12 @@ export function BarcodeTab({
           />
         }
       >
-        <View style={BEHIND_HEADER}>
-          <BarcodeScanner
-            hint={isPending ? 'Looking it up…' : idleHint}
-            paddingBottom={paddingBottom}
-            onScan={isTyping ? undefined : handleScan}
-            onTypeCode={() => setIsTyping(true)}
-          />
-        </View>
+        <BarcodeScanner
+          hint={isPending ? 'Looking it up…' : idleHint}
+          paddingBottom={paddingBottom}
+          onScan={isTyping ? undefined : handleScan}
+          onTypeCode={() => setIsTyping(true)}
+        />
       </CameraGate>
       {footer ? <Footer>{footer}</Footer> : null}
       {isTyping && (

@@ -1,6 +1,7 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/shared/ui/Button';
+import { CameraBody } from '@/shared/ui/CameraLayout';
 import { IconTile } from '@/shared/ui/Icon';
 import { useContentBottomPadding } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
@@ -54,9 +55,9 @@ export function LookupFailurePanel({
   const isDecorated = height / fontScale >= MIN_DECORATED_HEIGHT;
   const isNoMatch = failure.reason === 'noMatch';
   return (
-    <View className="flex-1 justify-end bg-cameraBackground pt-8">
+    <CameraBody>
       {isDecorated && <Viewfinder />}
-      <View className="shrink overflow-hidden rounded-t-sheet bg-surface">
+      <View className="mt-auto shrink overflow-hidden rounded-t-sheet bg-surface">
         <ScrollView bounces={false} contentContainerStyle={{ gap: 8, padding: 20, paddingBottom }}>
           <View accessible role="alert" className="items-center gap-1 pb-2">
             {isDecorated && <IconTile name={icon} accent={accent} />}
@@ -87,6 +88,6 @@ export function LookupFailurePanel({
           <Button label="Scan again" variant="text" onPress={onScanAgain} />
         </ScrollView>
       </View>
-    </View>
+    </CameraBody>
   );
 }

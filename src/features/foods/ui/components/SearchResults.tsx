@@ -1,9 +1,7 @@
+import { isFromOpenFoodFacts } from '@/features/meals/domain/externalId';
 import { isSameFood } from '@/features/meals/domain/foodKey';
 import type { MealSlot } from '@/features/meals/domain/meal';
-import {
-  isFromOpenFoodFacts,
-  OpenFoodFactsCredit,
-} from '@/features/meals/ui/components/SourceCredit';
+import { OpenFoodFactsCredit } from '@/features/meals/ui/components/SourceCredit';
 import { Button } from '@/shared/ui/Button';
 import { SkeletonRows } from '@/shared/ui/SkeletonRows';
 import { StateView } from '@/shared/ui/StateView';

@@ -126,19 +126,39 @@ test('tapping the row of an added food does not add it again', async () => {
   expect(screen.getAllByLabelText('Quantity')).toHaveLength(1);
 });
 
-test('removes a suggestion and restores it with Undo', async () => {
+test('Undo restores a food that was taken out, with its corrections', async () => {
+  await openSearch();
+  await pressButton(/^Soup/);
+  await fillFields({ Calories: '450' });
+  await pressButton('Add another food');
+  await pressButton('Added Soup. Take it out');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('450 kcal')).toBeOnTheScreen();
+});
+
+test('removes a suggestion', async () => {
   await openSearch();
   await pressButton('Edit suggestions');
 
   await pressButton('Remove Soup from suggestions');
+
   expect(await screen.findByText('What did you have?')).toBeOnTheScreen();
+});
+
+test('Undo restores a removed suggestion', async () => {
+  await openSearch();
+  await pressButton('Edit suggestions');
+  await pressButton('Remove Soup from suggestions');
 
   await pressButton('Undo');
+
   expect(await screen.findByText('Soup')).toBeOnTheScreen();
 });
 
 test('credits Open Food Facts in the results and in Review', async () => {
-  await openSearch(() => Response.json([createTestFood({ id: 'off-7310865001238' })]));
+  await openSearch(() => Response.json([createTestFood({ source: 'open_food_facts' })]));
 
   await searchFor('rice');
   expect(screen.getByRole('link', { name: /Open Food Facts/ })).toBeOnTheScreen();

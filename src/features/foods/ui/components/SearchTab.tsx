@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { removeItemWithUndo } from '@/features/meals/application/removeItemWithUndo';
 import type { FoodItem } from '@/features/meals/domain/foodItem';
 import { isSameFood } from '@/features/meals/domain/foodKey';
 import type { MealSlot } from '@/features/meals/domain/meal';
@@ -50,7 +51,7 @@ export function SearchTab({ editor, slot, footer, onDone, onEnterManually }: Sea
     isAdded: (item) => findDraftItem(item) !== undefined,
     toggleFood(item) {
       const draftItem = findDraftItem(item);
-      if (draftItem) return editor.removeItem(draftItem.key);
+      if (draftItem) return removeItemWithUndo(editor, draftItem);
       editor.addItems([item], 'search');
       triggerHaptic();
       if (text !== '') selectText(text);

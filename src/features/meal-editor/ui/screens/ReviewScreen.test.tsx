@@ -130,6 +130,19 @@ test('typing in one row renders no other row', async () => {
   renderCard.mockRestore();
 });
 
+test('Undo restores a removed food at its index', async () => {
+  const items = ['Soup', 'Bread'].map((name) => createFoodItem({ name, kcal: 100 }));
+  await renderApp({ seedJournal: (database) => saveMeal(database, createTestMeal({}, { items })) });
+  await pressButton(/^Soup/);
+  await pressButton(/^Soup/);
+  await pressButton('Remove Soup');
+
+  await pressButton('Undo');
+  await pressButton('Save lunch');
+
+  expect(await screen.findByText('Soup, Bread')).toBeOnTheScreen();
+});
+
 const MANY_PORTIONS = {
   unit: 'cup',
   gramsPerUnit: 200,

@@ -12,6 +12,7 @@ import { CopyMealButton } from '../components/CopyMealButton';
 import { DeleteMealButton } from '../components/DeleteMealButton';
 import { DraftNotices } from '../components/DraftNotices';
 import { MealDetailsCard } from '../components/MealDetailsCard';
+import { MealPhotoCard } from '../components/MealPhotoCard';
 import { SaveBar } from '../components/SaveBar';
 import { ServingGroupCards } from '../components/ServingGroupCards';
 
@@ -44,6 +45,7 @@ export function ReviewScreen() {
           </Card>
         )}
         <MealDetailsCard />
+        <MealPhotoCard />
         <Button label="Add another food" variant="text" icon="plus" onPress={addAnotherFood} />
         {isExisting && !isEmpty && <CopyMealButton />}
         {isExisting && <DeleteMealButton mealId={mealId} />}

@@ -56,8 +56,9 @@ export function DraftItemCard({
 }: DraftItemCardProps) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const errors = getDraftItemErrors(item);
-  const hasHiddenError = !isExpanded && NUTRIENT_KEYS.some((key) => errors[key] ?? errors.name);
-  if (hasHiddenError) setIsExpanded(true);
+  const hasDetailError = [errors.name, ...NUTRIENT_KEYS.map((key) => errors[key])].some(Boolean);
+  // A collapsed card would hide the error.
+  if (hasDetailError && !isExpanded) setIsExpanded(true);
   const macroEnergy = findMismatchedMacroEnergy(getNutrients(item));
 
   return (

@@ -2,23 +2,9 @@ import { memo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { showToast } from '@/shared/ui/Toast';
-
 import { DraftItemCard } from './DraftItemCard';
 import type { DraftEditor } from '../../application/draftStore';
-import type { DraftItem } from '../../domain/draftItem';
-
-function removeItemWithUndo(editor: DraftEditor, item: DraftItem): void {
-  const { id: draftId } = editor.store.getState().draft;
-  editor.removeItem(item.key);
-  showToast(`Removed ${item.name}`, {
-    label: 'Undo',
-    onPress() {
-      const { draft, isDirty } = editor.store.getState();
-      if (isDirty && draft.id === draftId) editor.updateDraft({ items: [...draft.items, item] });
-    },
-  });
-}
+import { removeItemWithUndo } from '../../application/removeItemWithUndo';
 
 interface DraftItemRowProps {
   editor: DraftEditor;

@@ -6,13 +6,9 @@ import { Text } from '@/shared/ui/Text';
 import { showToast } from '@/shared/ui/Toast';
 
 import type { DraftEditor } from '../../application/draftStore';
+import { isFromOpenFoodFacts } from '../../domain/externalId';
 
 const OPEN_FOOD_FACTS_URL = 'https://world.openfoodfacts.org';
-
-/** A logged item keeps only the catalog id, which the server prefixes by source. */
-export function isFromOpenFoodFacts({ externalId }: { externalId: string | null }): boolean {
-  return externalId?.startsWith('off-') ?? false;
-}
 
 /** The attribution that the Open Database License requires wherever the data is displayed. */
 export function OpenFoodFactsCredit() {

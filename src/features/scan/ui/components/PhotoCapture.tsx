@@ -5,10 +5,10 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useTheme } from '@/shared/styles/theme';
 import { Button } from '@/shared/ui/Button';
 import { CameraGate } from '@/shared/ui/CameraGate';
+import { CameraBody, CameraHint } from '@/shared/ui/CameraLayout';
 import { CameraPreview } from '@/shared/ui/CameraPreview';
 import { IconButton } from '@/shared/ui/IconButton';
 import { useContentBottomPadding } from '@/shared/ui/Screen';
-import { Text } from '@/shared/ui/Text';
 
 import { ManualEntryButton } from './ManualEntryButton';
 import { useSelectPhoto } from '../../application/useSelectPhoto';
@@ -26,9 +26,6 @@ const GUIDES = {
     frameClassName: 'max-h-[420px] w-[76%] rounded-hero',
   },
 };
-
-/** Extends the camera behind the header's rounded corners. */
-const BEHIND_HEADER = { flex: 1, marginTop: -32, paddingTop: 32, zIndex: -1 };
 
 interface ShutterButtonProps {
   isDisabled: boolean;
@@ -77,7 +74,7 @@ export function PhotoCapture({ kind }: { kind: PhotoScanKind }) {
         </>
       }
     >
-      <View style={BEHIND_HEADER}>
+      <CameraBody>
         <CameraPreview
           ref={camera}
           enableTorch={isTorchOn}
@@ -87,11 +84,7 @@ export function PhotoCapture({ kind }: { kind: PhotoScanKind }) {
           <View className={`flex-1 border-[3px] border-onCamera ${frameClassName}`} />
         </View>
         <View className="items-center gap-3 px-4" style={{ paddingBottom }}>
-          <View className="rounded-full bg-cameraBackground px-4 py-2">
-            <Text color="onCamera" maxFontSizeMultiplier={1.4} className="text-center">
-              {hint}
-            </Text>
-          </View>
+          <CameraHint>{hint}</CameraHint>
           <View className="flex-row items-center gap-12">
             <IconButton
               icon="image-outline"
@@ -113,7 +106,7 @@ export function PhotoCapture({ kind }: { kind: PhotoScanKind }) {
             />
           </View>
         </View>
-      </View>
+      </CameraBody>
     </CameraGate>
   );
 }

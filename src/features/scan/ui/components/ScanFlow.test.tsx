@@ -184,6 +184,18 @@ describe('failures', () => {
     expect(await screen.findByText('Limit reached, resets on 14 January')).toBeOnTheScreen();
   });
 
+  test('shows the description again once refused access is confirmed', async () => {
+    const refuseAccess = () => createErrorResponse(403, 'full_access_required');
+    const { setOnline } = await renderTab('Describe', [refuseAccess, refuseAccess]);
+    await submitDescription('toast');
+    await screen.findByText('Full Access has ended');
+
+    await setOnline(false);
+    await setOnline(true);
+
+    expect(await screen.findByLabelText(DESCRIPTION_FIELD)).toHaveDisplayValue('toast');
+  });
+
   test('the last scan of the quota opens Review', async () => {
     await renderTab('Describe', [createScanReply({ scansUsed: 30 })]);
 
@@ -227,6 +239,18 @@ describe('Photo', () => {
     const [meal] = await readMeals();
     const bytes = await services.photos.readPhoto(meal?.photoUri ?? '');
     expect(Buffer.from(bytes).toString()).toMatch(/side=640$/);
+  });
+
+  test('removing the photo in Review saves the meal without it', async () => {
+    const { readMeals, services } = await renderTab('Photo');
+    await pressButton('Take photo');
+    await pressButton('Estimate');
+
+    await pressButton('Remove photo');
+    await pressButton('Save lunch');
+
+    expect(await readMeals()).toMatchObject([{ photoUri: null }]);
+    expect(await services.photos.listPhotos()).toEqual([]);
   });
 
   test('opens Review when the photo cannot be stored', async () => {

@@ -34,6 +34,8 @@ export function ScanFlow({ scan, children }: { scan: Scan; children: ReactNode }
       </ScrollBody>
     );
   }
-  if (scan.failureCode) return <ScanFailureView scan={scan} code={scan.failureCode} />;
+  // The gate is open again, so a refusal for lack of Full Access no longer applies.
+  if (scan.failureCode && scan.failureCode !== 'full_access_required')
+    return <ScanFailureView scan={scan} code={scan.failureCode} />;
   return children;
 }

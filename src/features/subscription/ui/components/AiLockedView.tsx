@@ -77,7 +77,7 @@ export function AiLockedView({ gate, children }: AiLockedViewProps) {
         <StateView
           icon="timer-sand"
           accent="violet"
-          title={formatLimitReached(gate.resetsOn)}
+          title={formatLimitReached(gate.resetsOn, '\n')}
           message={`You have used ${gate.limit} ${USAGE_NOUNS[gate.feature]} in the last 7 days. You can still search, scan barcodes and enter foods by hand.`}
         >
           {children}

@@ -23,7 +23,7 @@ function DisclosureCard() {
         icon="message-text-outline"
         accent="violet"
         title="The questions you ask"
-        subtitle="With the last few messages, and today’s totals only if you include them"
+        subtitle="With the last few messages, and today’s totals and targets only if you include them"
       />
       <ListRow
         icon="shield-check-outline"

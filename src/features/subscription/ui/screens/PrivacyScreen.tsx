@@ -34,7 +34,7 @@ const SECTIONS: DocumentSection[] = [
     title: 'AI features, once you turn them on',
     paragraphs: [
       'A scan sends the photo, with any note, or the description. Photos are made smaller and their location is removed first.',
-      'Ask sends your question and the last few messages. If you include today’s totals, it adds your calories, calorie target, protein, carbs, fat and water.',
+      'Ask sends your question and the last few messages. If you include today’s totals, it adds your calories, protein, carbs and fat, your targets for those four, and your water.',
       'An AI model on Platenote’s server reads these and answers. The server keeps none of them. It records only that a scan or question was used, and when, and deletes that after 7 days.',
       'If you report an answer, that answer and your comment are emailed to the people who run Platenote.',
     ],
