@@ -1,8 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { Button } from './Button';
-import { ModalFrame } from './ModalFrame';
+import { ModalFrame, OverlayFrame } from './ModalFrame';
 import { Text } from './Text';
 
 interface Confirmation {
@@ -17,6 +17,9 @@ interface PendingConfirmation extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
 }
 
+/** iOS can leave a sheet on screen when a modal above it is dismissed at the same time. */
+const DialogFrame = Platform.OS === 'ios' ? OverlayFrame : ModalFrame;
+
 const useConfirmationStore = create<{ pending: PendingConfirmation | null }>(() => ({
   pending: null,
 }));
@@ -29,6 +32,7 @@ export function closeConfirmation(isConfirmed: boolean): void {
 /** Opens a dialog and resolves to whether the user confirmed. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   closeConfirmation(false);
+  Keyboard.dismiss();
   return new Promise((resolve) =>
     useConfirmationStore.setState({ pending: { ...confirmation, resolve } }),
   );
@@ -38,7 +42,7 @@ export function ConfirmDialogHost() {
   const pending = useConfirmationStore((state) => state.pending);
   if (!pending) return null;
   return (
-    <ModalFrame label={pending.title} onClose={() => closeConfirmation(false)}>
+    <DialogFrame label={pending.title} onClose={() => closeConfirmation(false)}>
       <View className="mx-6 my-auto max-h-[80%] rounded-sheet bg-surface">
         <ScrollView contentContainerStyle={{ gap: 8, padding: 20, paddingBottom: 12 }}>
           <Text role="heading" variant="heading" className="pt-1 text-center">
@@ -59,6 +63,6 @@ export function ConfirmDialogHost() {
           />
         </ScrollView>
       </View>
-    </ModalFrame>
+    </DialogFrame>
   );
 }

@@ -77,6 +77,7 @@ export function HeroScreen({ header, summary, footer, children }: HeroScreenProp
         onScroll={handleScroll}
         scrollEventThrottle={16}
         bounces={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
       >
         <HeroSection header={header}>{children}</HeroSection>

@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 
+import { showToast } from './Toast';
 import { useTheme } from '../styles/theme';
 import { fontFamilies, textVariants } from '../styles/typography';
 
@@ -8,17 +9,27 @@ import { fontFamilies, textVariants } from '../styles/typography';
 const markdownParser = MarkdownIt({ typographer: true, html: false }).disable(['image']);
 
 function openHttpsLink(url: string): boolean {
-  if (url.startsWith('https://')) void openURL(url);
+  if (url.startsWith('https://')) openURL(url).catch(() => showToast(`Couldn’t open ${url}`));
   // `false` stops the library from opening the URL itself.
   return false;
 }
 
-export function MarkdownText({ children }: { children: string }) {
+interface MarkdownTextProps {
+  /** `body` matches secondary body text; `label` is larger, for the main text of a screen. */
+  variant?: 'label' | 'body';
+  children: string;
+}
+
+export function MarkdownText({ variant = 'label', children }: MarkdownTextProps) {
   const { colors } = useTheme();
   const heading = { ...textVariants.heading, marginTop: 12, marginBottom: 4 };
   const inset = { backgroundColor: colors.surfaceInset, borderColor: colors.border };
   const style = {
-    body: { ...textVariants.label, fontFamily: fontFamilies.regular, color: colors.text },
+    body: {
+      ...textVariants[variant],
+      fontFamily: fontFamilies.regular,
+      color: variant === 'body' ? colors.textSecondary : colors.text,
+    },
     paragraph: { marginTop: 4, marginBottom: 4 },
     strong: { fontFamily: fontFamilies.semibold, fontWeight: 'normal' },
     link: { color: colors.primaryText },

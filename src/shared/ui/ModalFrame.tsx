@@ -1,16 +1,27 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 
 import { ThemeRoot } from '../styles/theme';
 
-interface ModalFrameProps {
+interface FrameProps {
   label: string;
   onClose: () => void;
   children: ReactNode;
 }
 
+function Scrim({ onPress }: { onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label="Dismiss"
+      onPress={() => onPress()}
+      className="absolute inset-0 bg-scrim"
+    />
+  );
+}
+
 /** A modal with a scrim. The scrim and Android's back button call `onClose`. */
-export function ModalFrame({ label, onClose, children }: ModalFrameProps) {
+export function ModalFrame({ label, onClose, children }: FrameProps) {
   return (
     <Modal
       transparent
@@ -21,14 +32,24 @@ export function ModalFrame({ label, onClose, children }: ModalFrameProps) {
       onRequestClose={onClose}
     >
       <ThemeRoot>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          onPress={() => onClose()}
-          className="absolute inset-0 bg-scrim"
-        />
+        <Scrim onPress={onClose} />
         {children}
       </ThemeRoot>
     </Modal>
+  );
+}
+
+/** Looks like a ModalFrame, but covers its parent view and presents no view controller. */
+export function OverlayFrame({ label, onClose, children }: FrameProps) {
+  return (
+    <View
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0"
+    >
+      <Scrim onPress={onClose} />
+      {children}
+    </View>
   );
 }

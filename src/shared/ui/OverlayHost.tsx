@@ -8,7 +8,7 @@ const useHostStack = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
 /**
  * The app root and each open sheet mount one, and only the newest renders: a modal covers the
- * root's toast, and iOS presents a second modal only from inside the first.
+ * root's toast and dialog.
  */
 export function OverlayHost() {
   const hostId = useId();

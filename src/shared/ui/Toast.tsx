@@ -12,7 +12,10 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const TOAST_DURATION_MS = 5000;
+const SHORT_DURATION_MS = 2500;
+/** For a toast with an action or with more than a few words. */
+const LONG_DURATION_MS = 6000;
+const SHORT_MESSAGE_LENGTH = 30;
 /** Clears the tab bar's raised button and a screen's footer. */
 const BOTTOM_OFFSET = 92;
 
@@ -33,7 +36,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const isShort = !toast.action && toast.message.length <= SHORT_MESSAGE_LENGTH;
+    const timer = setTimeout(hideToast, isShort ? SHORT_DURATION_MS : LONG_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -41,7 +45,13 @@ export function ToastHost() {
   const { message, action } = toast;
   return (
     <KeyboardStickyView
-      style={{ position: 'absolute', left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{
+        position: 'absolute',
+        pointerEvents: action ? 'auto' : 'none',
+        left: 16,
+        right: 16,
+        bottom: insets.bottom + BOTTOM_OFFSET,
+      }}
     >
       <View
         className="min-h-12 flex-row items-center rounded-tile bg-text pl-4"
