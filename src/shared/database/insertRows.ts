@@ -11,7 +11,8 @@ function prepareInsert(database: Database, table: SQLiteTable, keys: string[], r
     Object.fromEntries(
       keys.map((key, keyIndex) => [
         key,
-        sql.placeholder(String(rowIndex * keys.length + keyIndex)),
+        // The template skips Drizzle's encoding, which makes three slow type checks per value.
+        sql`${sql.placeholder(String(rowIndex * keys.length + keyIndex))}`,
       ]),
     ),
   ) satisfies SQLiteInsertValue<SQLiteTable>[];
@@ -27,7 +28,8 @@ export async function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table['$inferInsert'][],
 ): Promise<void> {
-  const keys = Object.keys(getTableColumns(table));
+  const columns = Object.entries(getTableColumns(table));
+  const keys = columns.map(([key]) => key);
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / keys.length);
   let query: ReturnType<typeof prepareInsert> | undefined;
   for (let index = 0; index < rows.length; index += batchSize) {
@@ -37,7 +39,12 @@ export async function insertRows<Table extends SQLiteTable>(
     }
     const values: Record<number, unknown> = {};
     let valueIndex = 0;
-    for (const row of batch) for (const key of keys) values[valueIndex++] = row[key] ?? null;
+    for (const row of batch) {
+      for (const [key, column] of columns) {
+        const value = row[key] ?? null;
+        values[valueIndex++] = value === null ? null : column.mapToDriverValue(value);
+      }
+    }
     await query.run(values);
   }
 }
