@@ -22,6 +22,8 @@ function AndroidPicker({ mode, value, maximumDate, onConfirm, onCancel }: DateTi
         maximumDate,
         is24Hour: getRegion().uses24HourClock,
         onDismiss: onCancel,
+        // Otherwise the caller would consider the picker open and could never open it again.
+        onError: onCancel,
         onValueChange: (_event, selectedValue) => onSelect(selectedValue),
       });
     // Android has no combined dialog.

@@ -16,6 +16,7 @@ import type {
   ScheduledNotification,
 } from '@/shared/services/notifications';
 import { lightColors } from '@/shared/styles/colors';
+import { createTaskQueue } from '@/shared/utils/taskQueue';
 
 const CHANNEL_NAMES: Record<NotificationChannel, string> = {
   meals: 'Meal reminders',
@@ -105,12 +106,7 @@ function createPressDispatcher(): Notifications['addPressListener'] {
 /** Call it outside React: Android delivers background events without mounting the app. */
 export function createDeviceNotifications(): Notifications {
   // Writes run one at a time, so that a slower, earlier schedule cannot overwrite a later one.
-  let queueTail: Promise<unknown> = Promise.resolve();
-  const enqueueWrite = (write: () => Promise<void>) => {
-    const result = queueTail.then(write);
-    queueTail = result.catch(() => undefined);
-    return result;
-  };
+  const enqueueWrite = createTaskQueue();
   return {
     getPermission: async () => toPermission(await notifee.getNotificationSettings()),
     requestPermission: async () => toPermission(await notifee.requestPermission()),

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkStatus } from '@/shared/services/services';
 
@@ -10,6 +11,10 @@ export function createNetworkStatus(): NetworkStatus {
   NetInfo.addEventListener((state) => {
     isOnline = state.isConnected !== false;
     listeners.forEach((listener) => listener());
+  });
+  // iOS sends no event for a change that happens while the app is in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
   return {
     isOnline: () => isOnline,

@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { applyMigrations } from './applyMigrations';
 import { MIGRATIONS } from './migrations';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
+import { createTaskQueue } from '../utils/taskQueue';
 
 export type Database = SqliteRemoteDatabase;
 
@@ -31,13 +32,7 @@ export async function openJournalDatabase(connection: SqlConnection): Promise<Jo
     { casing: 'snake_case' },
   );
 
-  let queueTail: Promise<unknown> = Promise.resolve();
-  const enqueueTask = <Result>(task: () => Promise<Result>) => {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  };
-
+  const enqueueTask = createTaskQueue();
   return {
     runQuery: (operation) => enqueueTask(() => operation(database)),
     runTransaction: (operation) =>
