@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useJournalDatabase, useJournalMutation } from '@/shared/database/journalHooks';
 import { loggedFoods, mealEntries, weightEntries } from '@/shared/database/schema';
@@ -7,7 +8,12 @@ import { useServices } from '@/shared/services/services';
 
 import { parseCsvTable, type CsvTable } from '../domain/csvTable';
 import { ImportFileError } from '../domain/importErrors';
-import { planImport, type ImportAnswers, type ImportPlan } from '../domain/importPlan';
+import {
+  planImport,
+  type ImportAnswers,
+  type ImportPlan,
+  type ImportQuestion,
+} from '../domain/importPlan';
 import { countNewRecords, countRecords, saveImport } from '../infrastructure/importQueries';
 
 const MAX_FILE_MEGABYTES = 25;
@@ -17,6 +23,15 @@ export interface ImportPreview {
   newCount: number;
   existingCount: number;
 }
+
+interface ImportInput {
+  table: CsvTable;
+  answers: ImportAnswers;
+}
+
+export type ImportStep =
+  | { question: ImportQuestion; input: ImportInput; preview?: never }
+  | { preview: ImportPreview; question?: never };
 
 async function pickTable(files: FileExchange): Promise<CsvTable | null> {
   const file = await files.pickFile();
@@ -34,23 +49,39 @@ async function pickTable(files: FileExchange): Promise<CsvTable | null> {
   return parseCsvTable(await file.readBytes());
 }
 
-/** Without input it asks for a file. The result holds either a question or the preview. */
-export function usePrepareImport() {
+/** Leads from choosing a file, through its open questions, to the preview. */
+export function useImportSteps() {
   const journal = useJournalDatabase();
   const { files } = useServices();
-  return useMutation({
-    async mutationFn(input?: { table: CsvTable; answers: ImportAnswers }) {
+  // Not the mutation's `data`, which is undefined while the next step is being computed.
+  const [step, setStep] = useState<ImportStep | null>(null);
+
+  const prepareStep = async (input: ImportInput): Promise<ImportStep> => {
+    const plan = planImport(input.table, input.answers);
+    if ('topic' in plan) return { question: plan, input };
+    const newCount = await journal.runQuery((database) => countNewRecords(database, plan));
+    return { preview: { plan, newCount, existingCount: countRecords(plan) - newCount } };
+  };
+  const { mutate, error, isPending } = useMutation({
+    async mutationFn(input: ImportInput | null) {
       const table = input?.table ?? (await pickTable(files));
-      if (!table) return null;
-      const answers = input?.answers ?? {};
-      const plan = planImport(table, answers);
-      if ('topic' in plan) return { table, answers, question: plan };
-      const newCount = await journal.runQuery((database) => countNewRecords(database, plan));
-      return { preview: { plan, newCount, existingCount: countRecords(plan) - newCount } };
+      setStep(table && (await prepareStep({ table, answers: input?.answers ?? {} })));
     },
+    onError: () => setStep(null),
     meta: { errorToast: false },
     gcTime: 0,
   });
+
+  return {
+    step,
+    error,
+    isPreparing: isPending,
+    chooseFile: () => mutate(null),
+    answerQuestion(answer: ImportAnswers) {
+      if (step?.question) mutate({ ...step.input, answers: { ...step.input.answers, ...answer } });
+    },
+    closeImport: () => setStep(null),
+  };
 }
 
 export function useSaveImport() {

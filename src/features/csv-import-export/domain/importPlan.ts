@@ -1,5 +1,6 @@
 import type { WeightUnit } from '@/features/preferences/domain/settings';
 import type { WeightEntry } from '@/features/weight/domain/weight';
+import { groupBy } from '@/shared/utils/collections';
 import type { LocalDate } from '@/shared/utils/dates';
 
 import { detectDateOrder, parseCsvDate, type DateOrder } from './csvDates';
@@ -38,7 +39,7 @@ function parseRows<Row extends { date: LocalDate }>(
 ) {
   const decimalSeparator = detectDecimalSeparator(table);
   const rows: Row[] = [];
-  const rowNumbersByReason = new Map<string, number[]>();
+  const skippedRows: { rowNumber: number; reason: string }[] = [];
   for (const { rowNumber, cells, hasExtraCells } of table.rows) {
     try {
       if (hasExtraCells) throw new SkippedRowError('More values than column names');
@@ -48,9 +49,7 @@ function parseRows<Row extends { date: LocalDate }>(
       rows.push(parseRow({ cells, date, decimalSeparator, source: table.format.source }));
     } catch (error) {
       if (!(error instanceof SkippedRowError)) throw error;
-      const rowNumbers = rowNumbersByReason.get(error.message) ?? [];
-      rowNumbers.push(rowNumber);
-      rowNumbersByReason.set(error.message, rowNumbers);
+      skippedRows.push({ rowNumber, reason: error.message });
     }
   }
   const sortedDates = [...new Set(rows.map(({ date }) => date))].sort();
@@ -58,7 +57,10 @@ function parseRows<Row extends { date: LocalDate }>(
   return {
     rows,
     dateRange: start && end ? { start, end } : null,
-    skippedRows: [...rowNumbersByReason].map(([reason, rowNumbers]) => ({ reason, rowNumbers })),
+    skippedRows: [...groupBy(skippedRows, ({ reason }) => reason)].map(([reason, group]) => ({
+      reason,
+      rowNumbers: group.map(({ rowNumber }) => rowNumber),
+    })),
   };
 }
 

@@ -1,15 +1,19 @@
 import { saveMeal } from '@/features/meals/infrastructure/mealQueries';
 import { updateSettings } from '@/features/preferences/infrastructure/settingsQueries';
 import { addWater } from '@/features/water/infrastructure/waterQueries';
+import type { Database } from '@/shared/database/journalDatabase';
 import { fasts, reflections, weightEntries } from '@/shared/database/schema';
 import { createTestMeal } from '@dev/testing/createTestMeal';
 import { createTestJournal } from '@dev/testing/sqlJsConnection';
 
-import { CSV_EXPORTS } from './csvExports';
+import { CSV_EXPORTS, type ExportKind } from './csvExports';
 
 const RECORD = { id: 'id-1', date: '2027-01-10', createdAt: 'now', updatedAt: 'now' };
 
-async function exportFirstRow(kind, seedJournal) {
+async function exportFirstRow(
+  kind: ExportKind,
+  seedJournal: (database: Database) => Promise<unknown>,
+) {
   const journal = await createTestJournal();
   await journal.runTransaction(seedJournal);
   return (await journal.runQuery(CSV_EXPORTS[kind])).split('\r\n')[1];
@@ -63,7 +67,7 @@ test('a completed fast has its duration in hours', async () => {
     endAt: '2027-01-10T10:30:00.000Z',
     targetHours: 16,
     state: 'completed',
-  };
+  } as const;
 
   expect(await exportFirstRow('fasts', (database) => database.insert(fasts).values(fast))).toMatch(
     /,14\.5,16,completed$/,

@@ -1,5 +1,5 @@
 import { readMealsOnDate, saveMeal } from '@/features/meals/infrastructure/mealQueries';
-import { openJournalDatabase } from '@/shared/database/journalDatabase';
+import { openJournalDatabase, type JournalDatabase } from '@/shared/database/journalDatabase';
 import { createTestMeal } from '@dev/testing/createTestMeal';
 import { createSqlJsConnection, createTestJournal } from '@dev/testing/sqlJsConnection';
 
@@ -12,12 +12,13 @@ const RICE_FILE = 'Day,Group,Food Name,Amount,Energy (kcal)\n2027-01-10,Lunch,Ri
 const RICE_AND_PEAS_FILE = `${RICE_FILE}\n2027-01-10,Lunch,Peas,1 cup,80`;
 const WEIGHT_FILE = 'Date,Weight\n2027-01-10,70\n2027-01-10,70';
 
-function importText(journal, text) {
+function importText(journal: JournalDatabase, text: string) {
   const plan = planImport(parseCsvTable(new TextEncoder().encode(text)), { weightUnit: 'kg' });
+  if ('topic' in plan) throw new Error(`expected a plan, got the question ${plan.topic}`);
   return journal.runTransaction((database) => saveImport(database, plan));
 }
 
-const readMeals = (journal) =>
+const readMeals = (journal: JournalDatabase) =>
   journal.runQuery((database) => readMealsOnDate(database, '2027-01-10'));
 
 test.each([RICE_AND_PEAS_FILE, WEIGHT_FILE])(
@@ -41,10 +42,11 @@ test('an overlapping export adds only its new rows', async () => {
 test('importing again keeps a meal that the user edited', async () => {
   const journal = await createTestJournal();
   await importText(journal, RICE_AND_PEAS_FILE);
-  const [meal] = await readMeals(journal);
-  await journal.runTransaction((database) =>
-    saveMeal(database, { ...meal, items: meal.items.slice(1) }),
-  );
+  for (const meal of await readMeals(journal)) {
+    await journal.runTransaction((database) =>
+      saveMeal(database, { ...meal, items: meal.items.slice(1) }),
+    );
+  }
 
   expect(await importText(journal, RICE_AND_PEAS_FILE)).toBe(0);
 });

@@ -4,6 +4,7 @@ import { recordLoggedFoods } from '@/features/meals/infrastructure/foodHistory';
 import { insertRows } from '@/shared/database/insertRows';
 import type { Database } from '@/shared/database/journalDatabase';
 import { foodItems, mealEntries, weightEntries } from '@/shared/database/schema';
+import { groupBy, sumBy } from '@/shared/utils/collections';
 import { getTimestamp } from '@/shared/utils/dates';
 
 import type { ImportPlan } from '../domain/importPlan';
@@ -19,15 +20,14 @@ async function findMealAdditions(
   meals: ImportedMeal[],
 ): Promise<MealAddition[]> {
   if (meals.length === 0) return [];
-  const storedItemIds = new Map<string, Set<string>>();
-  for (const { id, mealId } of await database
-    .select({ id: foodItems.id, mealId: foodItems.mealEntryId })
-    .from(foodItems)) {
-    storedItemIds.set(mealId, (storedItemIds.get(mealId) ?? new Set<string>()).add(id));
-  }
+  const storedItemsByMeal = groupBy(
+    await database.select({ id: foodItems.id, mealId: foodItems.mealEntryId }).from(foodItems),
+    ({ mealId }) => mealId,
+  );
   return meals.flatMap((meal) => {
-    const storedIds = storedItemIds.get(meal.id);
-    if (!storedIds) return { ...meal, storedItemCount: 0 };
+    const storedItems = storedItemsByMeal.get(meal.id);
+    if (!storedItems) return { ...meal, storedItemCount: 0 };
+    const storedIds = new Set(storedItems.map(({ id }) => id));
     const items = meal.items.filter(({ id }) => !storedIds.has(id));
     // Saving in the Meal Editor replaces every item id, so no match means the user's own version.
     const isEdited = items.length === meal.items.length;
@@ -47,7 +47,7 @@ async function findNewRecords(database: Database, plan: ImportPlan) {
 
 /** Counts the foods and weights, which are one row of the file each. */
 export function countRecords({ meals, weights }: Pick<ImportPlan, 'meals' | 'weights'>): number {
-  return meals.reduce((count, meal) => count + meal.items.length, weights.length);
+  return sumBy(meals, (meal) => meal.items.length) + weights.length;
 }
 
 export async function countNewRecords(database: Database, plan: ImportPlan): Promise<number> {

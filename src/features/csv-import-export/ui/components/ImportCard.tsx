@@ -3,13 +3,12 @@ import { Card } from '@/shared/ui/Card';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Notice } from '@/shared/ui/Notice';
 
-import { ImportPreviewSheet } from './ImportPreviewSheet';
-import { ImportQuestionSheet } from './ImportQuestionSheet';
-import { usePrepareImport } from '../../application/useCsvImport';
+import { ImportSheet } from './ImportSheet';
+import { useImportSteps } from '../../application/useCsvImport';
 import { ImportFileError } from '../../domain/importErrors';
 
 export function ImportCard() {
-  const { data: step, error, isPending, mutate: prepareImport, reset } = usePrepareImport();
+  const { step, error, isPreparing, chooseFile, answerQuestion, closeImport } = useImportSteps();
   return (
     <Card className="gap-2 px-4 pb-4">
       <ListRow
@@ -23,21 +22,15 @@ export function ImportCard() {
           {`Couldn’t import that file. ${error instanceof ImportFileError ? error.message : 'Please try again.'}`}
         </Notice>
       )}
-      <Button
-        label="Choose a CSV file"
-        isLoading={isPending}
-        onPress={() => prepareImport(undefined)}
-      />
-      {step?.question && (
-        <ImportQuestionSheet
-          question={step.question}
-          onAnswer={(answer) =>
-            prepareImport({ table: step.table, answers: { ...step.answers, ...answer } })
-          }
-          onClose={reset}
+      <Button label="Choose a CSV file" isLoading={isPreparing} onPress={chooseFile} />
+      {step && (
+        <ImportSheet
+          step={step}
+          isPreparing={isPreparing}
+          onAnswer={answerQuestion}
+          onClose={closeImport}
         />
       )}
-      {step?.preview && <ImportPreviewSheet preview={step.preview} onClose={reset} />}
     </Card>
   );
 }

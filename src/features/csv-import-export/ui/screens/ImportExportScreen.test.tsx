@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { weightEntries } from '@/shared/database/schema';
-import { pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
 
-async function pickFile(text, size = text.length) {
+async function pickFile(text: string, size = text.length) {
   const app = await renderApp();
   const readBytes = jest.fn(async () => new TextEncoder().encode(text));
   jest
@@ -13,6 +14,7 @@ async function pickFile(text, size = text.length) {
   await pressButton(/Import and export/);
   await pressButton('Choose a CSV file');
   return {
+    connection: app.connection,
     readBytes,
     readWeights: () => app.journal.runQuery((database) => database.select().from(weightEntries)),
   };
@@ -26,6 +28,38 @@ test('imports with the answers to both questions', async () => {
   await pressButton('Import 1 weight');
 
   expect(await readWeights()).toMatchObject([{ date: '2026-04-03', kg: 70 }]);
+});
+
+test('the questions and the preview share one modal', async () => {
+  await pickFile('Date,Weight\n3/4/2026,70');
+  const questionModal = screen.UNSAFE_getByType(Modal);
+
+  await pressButton('3 April 2026');
+  await pressButton('Kilograms');
+
+  expect(screen.UNSAFE_getByType(Modal) === questionModal).toBe(true);
+});
+
+test('the preview cannot be dismissed while it is saving', async () => {
+  const { connection } = await pickFile('Date,Weight,Unit\n2026-04-03,70,kg');
+  jest
+    .spyOn(connection, 'executeStatement')
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 1000, [])));
+  await pressButton('Import 1 weight');
+
+  await pressButton('Dismiss');
+  await advanceTime(1000);
+
+  expect(await screen.findByText('Imported 1 weight')).toBeOnTheScreen();
+});
+
+test('an error after an answer is displayed in place of the sheet', async () => {
+  await pickFile('Date;Weight\n2026-04-03;70,125');
+
+  await pressButton('Kilograms');
+
+  expect(screen.getByText(/could be a decimal or a number in the thousands/)).toBeOnTheScreen();
+  expect(screen.queryByText('Kilograms or pounds?')).toBeNull();
 });
 
 test('cancelling the preview saves nothing', async () => {

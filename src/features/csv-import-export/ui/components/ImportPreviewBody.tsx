@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/shared/ui/Button';
 import { SectionTitle } from '@/shared/ui/Card';
-import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
-import { showToast } from '@/shared/ui/Toast';
 import { formatDate } from '@/shared/utils/formatDate';
 import { formatCount, formatNumber } from '@/shared/utils/formatNumber';
 
-import { useSaveImport, type ImportPreview } from '../../application/useCsvImport';
+import type { ImportPreview } from '../../application/useCsvImport';
+import type { ImportFormat } from '../../domain/importFormats';
+import type { ImportPlan } from '../../domain/importPlan';
 
 const LISTED_ROW_COUNT = 5;
 
@@ -34,37 +34,33 @@ function CountRow({ label, detail, count }: { label: string; detail?: string; co
   );
 }
 
-export function ImportPreviewSheet({
-  preview,
-  onClose,
-}: {
+/** What one row of the file is to the user. */
+export function getRecordNoun({ kind, columns }: ImportFormat): string {
+  if (kind === 'weights') return 'weight';
+  return columns.name ? 'food' : 'meal';
+}
+
+export function getPreviewHeading({ plan: { format, dateRange }, newCount }: ImportPreview) {
+  return {
+    title: newCount > 0 ? `Import from ${format.source}?` : 'Nothing new to import',
+    subtitle: dateRange
+      ? `${formatDate(dateRange.start, 'medium')} to ${formatDate(dateRange.end, 'medium')}`
+      : undefined,
+  };
+}
+
+interface ImportPreviewBodyProps {
   preview: ImportPreview;
-  onClose: () => void;
-}) {
-  const saveImport = useSaveImport();
+  isSaving: boolean;
+  onSave: (plan: ImportPlan) => void;
+}
+
+export function ImportPreviewBody({ preview, isSaving, onSave }: ImportPreviewBodyProps) {
   const { plan, newCount, existingCount } = preview;
-  const { format, dateRange, skippedRows } = plan;
-  const mealNoun = format.columns.name ? 'food' : 'meal';
-  const noun = format.kind === 'meals' ? mealNoun : 'weight';
-
-  const startImport = () =>
-    saveImport.mutate(plan, {
-      onSuccess(count) {
-        onClose();
-        showToast(`Imported ${formatCount(count, noun)}`);
-      },
-    });
-
+  const { skippedRows } = plan;
+  const noun = getRecordNoun(plan.format);
   return (
-    <Sheet
-      title={newCount > 0 ? `Import from ${format.source}?` : 'Nothing new to import'}
-      subtitle={
-        dateRange
-          ? `${formatDate(dateRange.start, 'medium')} to ${formatDate(dateRange.end, 'medium')}`
-          : undefined
-      }
-      onClose={onClose}
-    >
+    <>
       <View className="rounded-card bg-surfaceInset px-4 py-1.5">
         <CountRow label={`New ${noun}s`} count={newCount} />
         <CountRow label="Already in your journal" count={existingCount} />
@@ -87,16 +83,10 @@ export function ImportPreviewSheet({
       {newCount > 0 && (
         <Button
           label={`Import ${formatCount(newCount, noun)}`}
-          isLoading={saveImport.isPending}
-          onPress={startImport}
+          isLoading={isSaving}
+          onPress={() => onSave(plan)}
         />
       )}
-      <Button
-        label={newCount > 0 ? 'Cancel' : 'Close'}
-        variant="text"
-        isDisabled={saveImport.isPending}
-        onPress={onClose}
-      />
-    </Sheet>
+    </>
   );
 }
