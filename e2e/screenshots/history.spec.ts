@@ -7,6 +7,7 @@ import {
   tapTab,
 } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
+import { injectDatabaseFault } from '../support/databaseFaults';
 import { loadSampleJournal } from '../support/sampleJournal';
 import { test } from '../support/test';
 
@@ -42,6 +43,22 @@ test('progress', async ({ page }) => {
   await page.getByRole('figure', { name: /^Water by day/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'progress-water');
 });
+
+for (const tab of ['Journal', 'Progress']) {
+  test(`${tab} while loading`, async ({ page }) => {
+    await injectDatabaseFault(page, 'stall');
+    await tapTab(page, tab);
+    await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
+    await captureScreen(page, `${tab.toLowerCase()}-loading`);
+  });
+
+  test(`${tab} after a failed read`, async ({ page }) => {
+    await injectDatabaseFault(page, 'error');
+    await tapTab(page, tab);
+    await getButton(page, 'Retry').waitFor();
+    await captureScreen(page, `${tab.toLowerCase()}-error`);
+  });
+}
 
 test('reflection', async ({ page }) => {
   await tapButton(page, /^Reflection/);

@@ -7,6 +7,8 @@ import { getRegion } from './region';
 export interface NumberRule {
   /** Names the field in error messages. */
   label: string;
+  /** Follows a limit in error messages. */
+  unit?: string;
   min: number;
   max: number;
   isMinExclusive?: boolean;
@@ -16,11 +18,12 @@ export interface NumberRule {
 export type NumberResult = { value: number; error?: never } | { value?: never; error: string };
 
 export function getRangeError(value: number, rule: NumberRule): string | undefined {
-  const { label, min, max, isMinExclusive, isInteger } = rule;
+  const { label, unit, min, max, isMinExclusive, isInteger } = rule;
+  const formatLimit = (limit: number) => formatNumber(limit, 1) + (unit ? ` ${unit}` : '');
   if (isInteger && !Number.isInteger(value)) return `${label} must be a whole number`;
-  if (isMinExclusive && value <= min) return `${label} must be more than ${formatNumber(min, 1)}`;
-  if (value < min) return `${label} must be at least ${formatNumber(min, 1)}`;
-  if (value > max) return `${label} can be at most ${formatNumber(max, 1)}`;
+  if (isMinExclusive && value <= min) return `${label} must be more than ${formatLimit(min)}`;
+  if (value < min) return `${label} must be at least ${formatLimit(min)}`;
+  if (value > max) return `${label} can be at most ${formatLimit(max)}`;
   return undefined;
 }
 

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { Timestamp } from '@/shared/utils/dates';
@@ -32,4 +33,9 @@ export function useElapsedMs(startAt: Timestamp, resolutionMs: number): number {
   return useSyncExternalStore(subscribeToTicks, () =>
     Math.max(0, Math.floor((Date.now() - startMs) / resolutionMs) * resolutionMs),
   );
+}
+
+/** The start of the current minute, updated each minute and on resume. */
+export function useCurrentMinute(): Date {
+  return new Date(useElapsedMs(new Date(0).toISOString(), millisecondsInMinute));
 }

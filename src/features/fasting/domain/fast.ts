@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { parseLocalDate, shiftDate, type LocalDate } from '@/shared/utils/dates';
 import { createNumberSchema, type NumberRule } from '@/shared/utils/numberField';
 
-export const TARGET_HOURS_RULE: NumberRule = { label: 'Target', min: 1, max: 72 };
+export const TARGET_HOURS_RULE: NumberRule = { label: 'Target', unit: 'hours', min: 1, max: 72 };
 
 const timestampSchema = z.iso.datetime({ precision: 3 });
 

@@ -4,6 +4,7 @@ import type { Totals } from '@/features/meals/domain/nutrients';
 import type { WeightUnit } from '@/features/preferences/domain/settings';
 import type { Reflection } from '@/features/reflections/domain/reflection';
 import { formatWeight } from '@/features/weight/domain/weight';
+import { groupBy } from '@/shared/utils/collections';
 import { toLocalDate, type LocalDate } from '@/shared/utils/dates';
 import { formatCount, formatNumber } from '@/shared/utils/formatNumber';
 
@@ -33,12 +34,8 @@ export function formatDayDetails(day: JournalDay, weightUnit: WeightUnit): strin
 
 /** Attributes each completed fast, unclipped, to the local date on which it ended. */
 export function getFastedMsByEndDate(fasts: Fast[]): [LocalDate, number][] {
-  const fastsByDate = new Map<LocalDate, Fast[]>();
-  for (const fast of fasts) {
-    if (fast.endAt === null) continue;
-    const date = toLocalDate(new Date(fast.endAt));
-    fastsByDate.set(date, [...(fastsByDate.get(date) ?? []), fast]);
-  }
+  const endedFasts = fasts.flatMap(({ endAt, ...fast }) => (endAt ? { ...fast, endAt } : []));
+  const fastsByDate = groupBy(endedFasts, ({ endAt }) => toLocalDate(new Date(endAt)));
   const allTime = { startMs: -Infinity, endMs: Infinity };
   return [...fastsByDate].map(([date, group]) => [date, getFastedMs(group, allTime, new Date())]);
 }

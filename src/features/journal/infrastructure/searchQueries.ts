@@ -3,6 +3,7 @@ import { and, count, desc, inArray, sql, type SQL } from 'drizzle-orm';
 import { REFLECTION_COLUMNS } from '@/features/reflections/infrastructure/reflectionQueries';
 import type { Database } from '@/shared/database/journalDatabase';
 import { foodItems, mealEntries, reflections } from '@/shared/database/schema';
+import { sumBy } from '@/shared/utils/collections';
 
 import type {
   MealResult,
@@ -30,7 +31,7 @@ async function findFoodsByTerm(database: Database, terms: SearchTerm[]) {
     .map((term) => foods.filter((food) => term.test(`${food.name} ${food.brand ?? ''}`)))
     .map((matches) => ({
       foodsJson: JSON.stringify(matches.map((food) => [food.name, food.brand])),
-      itemCount: matches.reduce((sum, food) => sum + food.itemCount, 0),
+      itemCount: sumBy(matches, (food) => food.itemCount),
     }))
     .sort((first, second) => first.itemCount - second.itemCount);
 }

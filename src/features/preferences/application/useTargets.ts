@@ -6,7 +6,7 @@ import { targetVersions } from '@/shared/database/schema';
 import { getToday, type LocalDate } from '@/shared/utils/dates';
 
 import { targetsFormSchema, toTargetsFormValues, type Targets } from '../domain/targets';
-import { readTargets, saveTargets } from '../infrastructure/targetQueries';
+import { readTargets, replaceTargetsFromDate } from '../infrastructure/targetQueries';
 
 export function useTargets(date: LocalDate) {
   return useJournalQuery({
@@ -20,7 +20,8 @@ export function useTargets(date: LocalDate) {
 export function useSaveTargets() {
   return useJournalMutation({
     tables: [targetVersions],
-    mutationFn: (database, targets: Targets) => saveTargets(database, getToday(), targets),
+    mutationFn: (database, targets: Targets) =>
+      replaceTargetsFromDate(database, getToday(), targets),
   });
 }
 

@@ -31,7 +31,13 @@ export const DEFAULT_SETTINGS: Settings = {
 };
 
 /** A glass is one water entry, so this is also the rule for an entry. */
-export const GLASS_RULE: NumberRule = { label: 'Glass size', min: 1, max: 5000, isInteger: true };
+export const GLASS_RULE: NumberRule = {
+  label: 'Glass size',
+  unit: 'ml',
+  min: 1,
+  max: 5000,
+  isInteger: true,
+};
 
 export const MEDICAL_DISCLAIMER = `Platenote gives **general nutrition and fitness information, not medical advice**. Food values, estimates and AI answers can be wrong.
 

@@ -1,4 +1,4 @@
-import { between, desc, lte } from 'drizzle-orm';
+import { between, desc, gt, lte } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/journalDatabase';
 import { targetVersions } from '@/shared/database/schema';
@@ -47,4 +47,14 @@ export async function saveTargets(
     .insert(targetVersions)
     .values({ effectiveDate: date, ...values })
     .onConflictDoUpdate({ target: effectiveDate, set: values });
+}
+
+/** Also deletes later versions, which exist after travelling west and would undo the change. */
+export async function replaceTargetsFromDate(
+  database: Database,
+  date: LocalDate,
+  targets: Targets,
+): Promise<void> {
+  await database.delete(targetVersions).where(gt(effectiveDate, date));
+  await saveTargets(database, date, targets);
 }

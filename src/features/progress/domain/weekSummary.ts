@@ -2,6 +2,7 @@ import { getDateRange, getFastedMs, type Fast } from '@/features/fasting/domain/
 import type { Totals } from '@/features/meals/domain/nutrients';
 import type { Targets } from '@/features/preferences/domain/targets';
 import type { WeightEntry } from '@/features/weight/domain/weight';
+import { getMean, sumBy } from '@/shared/utils/collections';
 import { shiftDate, toLocalDate, type LocalDate } from '@/shared/utils/dates';
 
 export interface WeekDay {
@@ -29,22 +30,17 @@ export interface WeekAverages {
 
 export type WeekSummary = ReturnType<typeof summarizeWeek>;
 
-/** Ignores null values, and returns null when no number remains. */
-function getMean(values: (number | null)[]): number | null {
-  const numbers = values.filter((value) => value !== null);
-  if (numbers.length === 0) return null;
-  return numbers.reduce((sum, value) => sum + value, 0) / numbers.length;
-}
-
 /** Today is incomplete, so it counts only when no earlier day has a meal. Later days never count. */
 function getAverages(days: WeekDay[], today: LocalDate): WeekAverages | null {
   const loggedDays = days.filter((day) => day.totals !== null && day.date <= today);
   if (loggedDays.length === 0) return null;
   const countedDays =
     loggedDays.length === 1 ? loggedDays : loggedDays.filter((day) => day.date < today);
-  const getMeanTotal = (key: keyof Totals) =>
-    getMean(countedDays.map((day) => day.totals?.[key] ?? null)) ?? 0;
-  const getMeanTarget = (key: keyof Targets) => getMean(countedDays.map((day) => day.targets[key]));
+  const getMeanTotal = (key: keyof Totals) => getMean(countedDays, (day) => day.totals?.[key] ?? 0);
+  const getMeanTarget = (key: keyof Targets) => {
+    const targets = countedDays.flatMap((day) => day.targets[key] ?? []);
+    return targets.length === 0 ? null : getMean(targets, (target) => target);
+  };
   return {
     dates: countedDays.map((day) => day.date),
     totals: {
@@ -67,7 +63,7 @@ function summarizeWater(days: WeekDay[]) {
     waterTargetMl === null ? [] : [waterMl >= waterTargetMl],
   );
   return {
-    totalMl: days.reduce((sum, day) => sum + day.waterMl, 0),
+    totalMl: sumBy(days, (day) => day.waterMl),
     /** Null when no day had a target. */
     targetMetDayCount: targetResults.length === 0 ? null : targetResults.filter(Boolean).length,
   };

@@ -9,6 +9,7 @@ import {
   readLatestWeight,
   readNewestWeights,
   readWeightsInRange,
+  restoreWeight,
   saveWeight,
 } from '../infrastructure/weightQueries';
 
@@ -49,4 +50,8 @@ export function useSaveWeight() {
 
 export function useDeleteWeight() {
   return useJournalMutation({ tables: [weightEntries], mutationFn: deleteWeight });
+}
+
+export function useRestoreWeight() {
+  return useJournalMutation({ tables: [weightEntries], mutationFn: restoreWeight });
 }

@@ -8,8 +8,8 @@ const KG_PER_LB = 0.45359237;
 
 /** The pound limits are the kilogram limits, rounded inwards to one decimal. */
 export const WEIGHT_RULES: Record<WeightUnit, NumberRule> = {
-  kg: { label: 'Weight', min: 20, max: 400 },
-  lb: { label: 'Weight', min: 44.1, max: 881.8 },
+  kg: { label: 'Weight', unit: 'kg', min: 20, max: 400 },
+  lb: { label: 'Weight', unit: 'lb', min: 44.1, max: 881.8 },
 };
 
 /** A stored entry. `kg` is unrounded, so a weight typed in pounds converts back exactly. */

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { getMean, groupBy } from '@/shared/utils/collections';
 import { shiftDate, type LocalDate } from '@/shared/utils/dates';
 
 import type { WeightEntry } from './weight';
@@ -34,21 +35,6 @@ export interface WeightChart {
 
 /** `Date.parse` reads a date without a time as UTC, where every day has 24 hours. */
 const getDayIndex = (date: LocalDate) => Date.parse(date) / millisecondsInDay;
-
-function getMean<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0) / items.length;
-}
-
-function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** Each date's mean, with an exponential moving average that decays by elapsed days. */
 function getDailyTrend(entries: WeightEntry[]) {

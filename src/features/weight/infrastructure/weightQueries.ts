@@ -53,6 +53,15 @@ export async function saveWeight(database: Database, entry: WeightEntry): Promis
     .onConflictDoUpdate({ target: weightEntries.id, set: values });
 }
 
-export async function deleteWeight(database: Database, id: string): Promise<void> {
-  await database.delete(weightEntries).where(eq(weightEntries.id, id));
+type WeightRow = typeof weightEntries.$inferSelect;
+
+/** Returns the deleted row, for `restoreWeight`. */
+export async function deleteWeight(database: Database, id: string): Promise<WeightRow | undefined> {
+  const [row] = await database.delete(weightEntries).where(eq(weightEntries.id, id)).returning();
+  return row;
+}
+
+/** Keeps `createdAt`, which orders the entries of one date. */
+export async function restoreWeight(database: Database, row: WeightRow): Promise<void> {
+  await database.insert(weightEntries).values(row).onConflictDoNothing();
 }

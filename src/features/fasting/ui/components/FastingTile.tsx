@@ -11,7 +11,7 @@ import { useFastsOnDate } from '../../application/useFasts';
 import { getFastDurationMs, getTargetTime, type Fast } from '../../domain/fast';
 import { formatDuration, formatTarget } from '../../domain/formatFast';
 
-function Tile(props: { value?: string; caption: string }) {
+function FastingStatusTile(props: { value?: string; caption: string }) {
   const navigation = useAppNavigation();
   return (
     <StatusTile
@@ -29,14 +29,14 @@ function ActiveFastTile({ fast }: { fast: Fast }) {
   const targetTime = getTargetTime(fast);
   const isReached = targetTime !== null && targetTime <= new Date();
   return (
-    <Tile
+    <FastingStatusTile
       value={formatDuration(elapsedMs)}
       caption={isReached ? 'Target reached' : formatTarget(fast.targetHours)}
     />
   );
 }
 
-const formatTimeOf = (timestamp: Timestamp) => formatTime(toLocalTime(new Date(timestamp)));
+const formatTimeOfDay = (timestamp: Timestamp) => formatTime(toLocalTime(new Date(timestamp)));
 
 /** The running timer on today's date; otherwise the fast that ended, or ran, on `date`. */
 export function FastingTile({ date }: { date: LocalDate }) {
@@ -51,16 +51,20 @@ export function FastingTile({ date }: { date: LocalDate }) {
   const endedFast = fasts.findLast(({ endAt }) => endAt !== null && isOnDate(endAt));
   if (endedFast?.endAt) {
     return (
-      <Tile
+      <FastingStatusTile
         value={formatDuration(getFastDurationMs(endedFast, new Date()))}
-        caption={`Ended ${formatTimeOf(endedFast.endAt)}`}
+        caption={`Ended ${formatTimeOfDay(endedFast.endAt)}`}
       />
     );
   }
 
   const [continuedFast] = fasts;
   if (!continuedFast || date > today)
-    return <Tile caption={isToday ? 'Start a fast' : 'None this day'} />;
+    return <FastingStatusTile caption={isToday ? 'Start a fast' : 'None this day'} />;
   const { startAt } = continuedFast;
-  return <Tile caption={isOnDate(startAt) ? `From ${formatTimeOf(startAt)}` : 'All day'} />;
+  return (
+    <FastingStatusTile
+      caption={isOnDate(startAt) ? `From ${formatTimeOfDay(startAt)}` : 'All day'}
+    />
+  );
 }

@@ -1,11 +1,10 @@
-import { endOfToday } from 'date-fns/endOfToday';
+import { endOfDay } from 'date-fns/endOfDay';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { View } from 'react-native';
 
-import { DateTimeChip } from '@/shared/ui/DateTimeChip';
-import { Text } from '@/shared/ui/Text';
+import { DateTimeRow } from '@/shared/ui/DateTimeRow';
 import type { Timestamp } from '@/shared/utils/dates';
 
+import { useCurrentMinute } from '../../application/useElapsedMs';
 import { formatInstant } from '../../domain/formatFast';
 
 interface InstantFieldProps {
@@ -16,21 +15,17 @@ interface InstantFieldProps {
 }
 
 export function InstantField({ label, value, onChange }: InstantFieldProps) {
-  const instant = value === null ? new Date() : new Date(value);
+  const now = useCurrentMinute();
+  const instant = value === null ? now : new Date(value);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <Text aria-hidden variant="label">
-        {label}
-      </Text>
-      <DateTimeChip
-        title={label}
-        label={value === null ? 'Now' : formatInstant(instant)}
-        mode="datetime"
-        value={instant}
-        // Android's time dialog has no maximum, so a future time is refused on save.
-        maximumDate={endOfToday()}
-        onChange={(selectedValue) => onChange(startOfMinute(selectedValue).toISOString())}
-      />
-    </View>
+    <DateTimeRow
+      title={label}
+      label={value === null ? 'Now' : formatInstant(instant)}
+      mode="datetime"
+      value={instant}
+      // Android's time dialog has no maximum, so a future time is refused on save.
+      maximumDate={endOfDay(now)}
+      onChange={(selectedValue) => onChange(startOfMinute(selectedValue).toISOString())}
+    />
   );
 }

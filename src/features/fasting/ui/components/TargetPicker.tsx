@@ -1,59 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
-import { z } from 'zod';
 
-import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
-import { FormField } from '@/shared/ui/FormField';
-import { Sheet } from '@/shared/ui/Sheet';
-import { formatInputNumber, formatNumber } from '@/shared/utils/formatNumber';
-import { createNumberField } from '@/shared/utils/numberField';
+import { NumberSheet } from '@/shared/ui/NumberSheet';
+import { formatNumber } from '@/shared/utils/formatNumber';
 
 import { TARGET_HOURS_RULE } from '../../domain/fast';
 
 const PRESET_HOURS = [12, 14, 16, 18];
-const formSchema = z.object({ hours: createNumberField(TARGET_HOURS_RULE) });
 
 interface TargetPickerProps {
   /** Null is an open fast. */
   value: number | null;
   onChange: (targetHours: number | null) => void;
-}
-
-function CustomTargetSheet({
-  value,
-  onChange,
-  onClose,
-}: TargetPickerProps & { onClose: () => void }) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { hours: formatInputNumber(value, 2) },
-  });
-  const submitTarget = handleSubmit(({ hours }) => {
-    onChange(hours);
-    onClose();
-  });
-  return (
-    <Sheet
-      title="Custom target"
-      subtitle={`From ${TARGET_HOURS_RULE.min} to ${TARGET_HOURS_RULE.max} hours`}
-      onClose={onClose}
-    >
-      <FormField
-        control={control}
-        name="hours"
-        label="Target"
-        unit="hours"
-        inputMode="decimal"
-        maxLength={6}
-        autoFocus
-        onSubmitEditing={() => submitTarget()}
-      />
-      <Button label="Set target" onPress={submitTarget} />
-    </Sheet>
-  );
 }
 
 export function TargetPicker({ value, onChange }: TargetPickerProps) {
@@ -87,9 +46,16 @@ export function TargetPicker({ value, onChange }: TargetPickerProps) {
         )}
       </View>
       {isSheetOpen && (
-        <CustomTargetSheet
-          value={value}
-          onChange={onChange}
+        <NumberSheet
+          title="Custom target"
+          subtitle={`From ${TARGET_HOURS_RULE.min} to ${TARGET_HOURS_RULE.max} hours`}
+          rule={TARGET_HOURS_RULE}
+          initialValue={value}
+          submitLabel="Set target"
+          onSubmit={(hours) => {
+            onChange(hours);
+            setIsSheetOpen(false);
+          }}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -4,6 +4,7 @@ import { updateSettings } from '@/features/preferences/infrastructure/settingsQu
 import * as textModule from '@/shared/ui/Text';
 import { createTestFast } from '@dev/testing/createTestFast';
 import { mockAppState, pickDateTime } from '@dev/testing/deviceEvents';
+import { getPickerProps } from '@dev/testing/getPickerProps';
 import {
   advanceTime,
   fillFields,
@@ -76,7 +77,7 @@ test('refuses a custom target over 72 hours', async () => {
 
   await pressButton('Set target');
 
-  expect(screen.getByText('Target can be at most 72')).toBeOnTheScreen();
+  expect(screen.getByText('Target can be at most 72 hours')).toBeOnTheScreen();
 });
 
 test('undo resumes an ended fast', async () => {
@@ -180,4 +181,29 @@ test('the tile on an earlier day shows the fast that ended on it', async () => {
   await pressControl('radio', 'Saturday 9 January');
 
   expect(await screen.findByLabelText('Fasting: 14 h, Ended 10:00')).toBeOnTheScreen();
+});
+
+test('the start picker opens at the current time after a night in the background', async () => {
+  const setAppState = mockAppState();
+  await openFasting();
+  await setAppState('background');
+  jest.setSystemTime(new Date('2027-01-11T08:00'));
+  await setAppState('active');
+
+  await pressButton('Start: Now');
+
+  expect(getPickerProps()).toMatchObject({
+    value: new Date('2027-01-11T08:00'),
+    maximumDate: new Date('2027-01-11T23:59:59.999'),
+  });
+});
+
+test('dismissing the custom target asks before discarding a typed value', async () => {
+  await openFasting();
+  await pressControl('radio', 'Custom');
+  await fillFields({ Target: '20' });
+
+  await pressButton('Dismiss');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

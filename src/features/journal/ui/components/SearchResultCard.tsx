@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/shared/navigation/routes';
 import { PressableCard } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { sumBy } from '@/shared/utils/collections';
 import { formatRelativeDate } from '@/shared/utils/formatDate';
 import { formatNumber } from '@/shared/utils/formatNumber';
 
@@ -22,7 +23,7 @@ function describeResult(result: SearchResult, terms: SearchTerm[]) {
       text: createExcerpt(result.text, terms),
     } as const;
   }
-  const kcal = result.items.reduce((sum, item) => sum + item.kcal, 0);
+  const kcal = sumBy(result.items, (item) => item.kcal);
   const names = result.items.map(({ name, brand }) => (brand ? `${name} (${brand})` : name));
   return {
     route: 'Day',

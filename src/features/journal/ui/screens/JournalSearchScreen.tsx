@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { Card } from '@/shared/ui/Card';
 import { ChipGroup } from '@/shared/ui/Chip';
 import { Header } from '@/shared/ui/Header';
 import { QueryView } from '@/shared/ui/QueryView';
@@ -76,9 +76,15 @@ export function JournalSearchScreen() {
         />
       </Header>
       <FixedBody>
-        <View className="px-4 py-2">
-          <ChipGroup label="Search in" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
-        </View>
+        <Card className="mx-4 mb-1.5 mt-3 px-2 py-1">
+          <ChipGroup
+            label="Search in"
+            options={SCOPE_OPTIONS}
+            value={scope}
+            onChange={setScope}
+            isStretched
+          />
+        </Card>
         <SearchResults text={text} scope={scope} />
       </FixedBody>
     </Screen>

@@ -8,11 +8,11 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 import { parseLocalDate, toLocalTime, type LocalTime } from '@/shared/utils/dates';
 import { formatTime } from '@/shared/utils/formatDate';
+import { useToday } from '@/shared/utils/useToday';
 
 import { MAX_TIME_COUNT, normalizeTimes } from '../../domain/reminderSettings';
 
-/** A date without a clock change, on which every time of day exists. */
-const PICKER_DATE = '2000-01-05';
+const NEW_REMINDER_TIME = '16:00';
 
 interface ReminderTimesProps {
   times: LocalTime[];
@@ -23,6 +23,8 @@ interface ReminderTimesProps {
 
 export function ReminderTimes({ times, getLabel, addLabel, onChange }: ReminderTimesProps) {
   const { DateTimePicker } = useServices();
+  // Not a fixed date: Hermes and the system disagree on past UTC offsets where a zone has changed.
+  const today = useToday();
   const [isAdding, setIsAdding] = useState(false);
   const getOtherTimes = (time: LocalTime) => times.filter((otherTime) => otherTime !== time);
   const addTime = (existingTimes: LocalTime[], value: Date) =>
@@ -39,7 +41,7 @@ export function ReminderTimes({ times, getLabel, addLabel, onChange }: ReminderT
             title={getLabel(time)}
             label={formatTime(time)}
             mode="time"
-            value={parseLocalDate(PICKER_DATE, time)}
+            value={parseLocalDate(today, time)}
             onChange={(value) => addTime(getOtherTimes(time), value)}
           />
           <IconButton
@@ -58,7 +60,7 @@ export function ReminderTimes({ times, getLabel, addLabel, onChange }: ReminderT
         <DateTimePicker
           title={addLabel}
           mode="time"
-          value={parseLocalDate(PICKER_DATE, '16:00')}
+          value={parseLocalDate(today, NEW_REMINDER_TIME)}
           onCancel={() => setIsAdding(false)}
           onConfirm={(value) => {
             setIsAdding(false);

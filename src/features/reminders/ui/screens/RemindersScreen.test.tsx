@@ -9,6 +9,7 @@ import { settings } from '@/shared/database/schema';
 import { createMemoryNotifications, type MemoryNotifications } from '@dev/memoryNotifications';
 import { createTestFast } from '@dev/testing/createTestFast';
 import { mockAppState, pickDateTime } from '@dev/testing/deviceEvents';
+import { getPickerProps } from '@dev/testing/getPickerProps';
 import {
   advanceTime,
   fillFields,
@@ -121,15 +122,23 @@ describe('with permission', () => {
   test('changing a time moves its reminder', async () => {
     await openReminders({ isMealsEnabled: true });
 
-    await pickDateTime('Lunch: 12:30', '2000-01-05T13:15');
+    await pickDateTime('Lunch: 12:30', '2027-01-10T13:15');
 
     expect(getNextTime()).toEqual(new Date('2027-01-10T13:15'));
+  });
+
+  test('the time picker opens on the current date', async () => {
+    await openReminders({ isWaterEnabled: true });
+
+    await pressButton('Glass of water: 14:00');
+
+    expect(getPickerProps().value).toEqual(new Date('2027-01-10T14:00'));
   });
 
   test('adding a time schedules it', async () => {
     await openReminders({ isWaterEnabled: true });
 
-    await pickDateTime('Add a water time', '2000-01-05T12:45');
+    await pickDateTime('Add a water time', '2027-01-10T12:45');
 
     expect(getNextTime()).toEqual(new Date('2027-01-10T12:45'));
   });
@@ -230,6 +239,17 @@ describe('with permission', () => {
       await pressNextReminder();
 
       expect(await screen.findByRole('button', { name: 'End fast' })).toBeOnTheScreen();
+    });
+
+    test('that launched the app opens its screen', async () => {
+      jest.spyOn(notifications, 'addPressListener').mockImplementationOnce((onPress) => {
+        onPress(`fasting:${Date.now()}`);
+        return () => undefined;
+      });
+
+      await renderWithReminders({ isFastEndEnabled: true });
+
+      expect(await screen.findByRole('button', { name: 'Start fast' })).toBeOnTheScreen();
     });
 
     test('for a backup opens Backup & Restore', async () => {

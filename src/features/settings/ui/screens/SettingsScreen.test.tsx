@@ -83,6 +83,6 @@ describe('a custom glass size', () => {
   test('above 5,000 ml is rejected', async () => {
     await saveGlassSize('5001');
 
-    expect(await screen.findByText('Glass size can be at most 5,000')).toBeVisible();
+    expect(await screen.findByText('Glass size can be at most 5,000 ml')).toBeVisible();
   });
 });

@@ -86,6 +86,8 @@ export const TrendChart = memo(function TrendChart({ chart, unit }: TrendChartPr
         )}
         yAxisLabelWidth={AXIS_LABEL_WIDTH}
         yAxisTextStyle={{ ...textVariants.tab, color: colors.textMuted }}
+        // A larger label would be truncated to the axis width.
+        allowFontScaling={false}
         yAxisThickness={0}
         xAxisColor={colors.border}
         xAxisLabelsHeight={0}

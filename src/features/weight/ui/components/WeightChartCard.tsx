@@ -62,8 +62,9 @@ export function WeightChartCard({ latestEntry, unit }: WeightChartCardProps) {
           style={{ minHeight: CHART_HEIGHT }}
         >
           <Text color="textSecondary" className="text-center">
-            {isError && 'Couldn’t draw the chart. Choose a range to try again.'}
-            {chart && 'No entries in this range. Add one, or choose a longer range.'}
+            {isError
+              ? 'Couldn’t draw the chart. Choose another range to try again.'
+              : chart && 'No entries in this range. Add one, or choose a longer range.'}
           </Text>
         </View>
       )}

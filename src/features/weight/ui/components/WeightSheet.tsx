@@ -3,16 +3,14 @@ import { endOfToday } from 'date-fns/endOfToday';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useSettings } from '@/features/preferences/application/useSettings';
 import { confirmDiscard } from '@/shared/navigation/useDiscardGuard';
 import { Button } from '@/shared/ui/Button';
-import { DateTimeChip } from '@/shared/ui/DateTimeChip';
+import { DateTimeRow } from '@/shared/ui/DateTimeRow';
 import { FormField } from '@/shared/ui/FormField';
 import { Sheet } from '@/shared/ui/Sheet';
-import { Text } from '@/shared/ui/Text';
 import { showToast } from '@/shared/ui/Toast';
 import { parseLocalDate, toLocalDate, type LocalDate } from '@/shared/utils/dates';
 import { formatRelativeDate } from '@/shared/utils/formatDate';
@@ -20,7 +18,7 @@ import { formatInputNumber } from '@/shared/utils/formatNumber';
 import { triggerHaptic } from '@/shared/utils/haptics';
 import { createNumberField } from '@/shared/utils/numberField';
 
-import { useDeleteWeight, useSaveWeight } from '../../application/useWeights';
+import { useDeleteWeight, useRestoreWeight, useSaveWeight } from '../../application/useWeights';
 import {
   convertFromKg,
   formatWeight,
@@ -37,13 +35,36 @@ interface WeightSheetProps {
   onClose: () => void;
 }
 
+function DeleteWeightButton({ id, onDeleted }: { id: string; onDeleted: () => void }) {
+  const deleteWeight = useDeleteWeight();
+  const restoreWeight = useRestoreWeight();
+  const deleteEntry = () =>
+    deleteWeight.mutate(id, {
+      onSuccess(row) {
+        onDeleted();
+        showToast(
+          'Weight deleted',
+          row && { label: 'Undo', onPress: () => restoreWeight.mutate(row) },
+        );
+      },
+    });
+  return (
+    <Button
+      label="Delete entry"
+      variant="dangerText"
+      icon="trash-can-outline"
+      isLoading={deleteWeight.isPending}
+      onPress={deleteEntry}
+    />
+  );
+}
+
 export function WeightSheet({ target, onClose }: WeightSheetProps) {
   const { weightUnit } = useSettings();
   const entry = 'id' in target ? target : null;
   // A fixed id makes a repeated save an update.
   const [id] = useState(() => entry?.id ?? randomUUID());
   const saveWeight = useSaveWeight();
-  const deleteWeight = useDeleteWeight();
   const {
     control,
     handleSubmit,
@@ -72,16 +93,6 @@ export function WeightSheet({ target, onClose }: WeightSheetProps) {
       },
     );
   });
-  const deleteEntry = (deletedEntry: WeightEntry) =>
-    deleteWeight.mutate(deletedEntry.id, {
-      onSuccess() {
-        onClose();
-        showToast('Weight deleted', {
-          label: 'Undo',
-          onPress: () => saveWeight.mutate(deletedEntry),
-        });
-      },
-    });
   const requestClose = async () => {
     if (!isDirty || (await confirmDiscard())) onClose();
   };
@@ -98,28 +109,16 @@ export function WeightSheet({ target, onClose }: WeightSheetProps) {
         autoFocus={!entry}
         onSubmitEditing={() => submitEntry()}
       />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text aria-hidden variant="label">
-          Date
-        </Text>
-        <DateTimeChip
-          title="Date"
-          label={formatRelativeDate(dateField.value, 'medium')}
-          mode="date"
-          value={parseLocalDate(dateField.value)}
-          maximumDate={endOfToday()}
-          onChange={(value) => dateField.onChange(toLocalDate(value))}
-        />
-      </View>
+      <DateTimeRow
+        title="Date"
+        label={formatRelativeDate(dateField.value, 'medium')}
+        mode="date"
+        value={parseLocalDate(dateField.value)}
+        maximumDate={endOfToday()}
+        onChange={(value) => dateField.onChange(toLocalDate(value))}
+      />
       <Button label="Save" isLoading={saveWeight.isPending} onPress={submitEntry} />
-      {entry && (
-        <Button
-          label="Delete entry"
-          variant="dangerText"
-          icon="trash-can-outline"
-          onPress={() => deleteEntry(entry)}
-        />
-      )}
+      {entry && <DeleteWeightButton id={entry.id} onDeleted={onClose} />}
     </Sheet>
   );
 }

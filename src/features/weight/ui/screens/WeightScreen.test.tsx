@@ -48,8 +48,8 @@ test('233 lb stays 233.0 lb after an unchanged save in kilograms', async () => {
 });
 
 test.each([
-  ['19.9', 'Weight must be at least 20'],
-  ['401', 'Weight can be at most 400'],
+  ['19.9', 'Weight must be at least 20 kg'],
+  ['401', 'Weight can be at most 400 kg'],
 ])('refuses %s kg', async (text, expectedError) => {
   await renderApp();
   await pressButton('Weight: Add an entry');
@@ -98,6 +98,20 @@ test('undo restores a deleted entry', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: '66.5 kg' })).toBeOnTheScreen();
+});
+
+test('undo keeps the order of the entries of one date', async () => {
+  await openWeight({ '2027-01-10': 66.5 });
+  await pressButton('Add weight');
+  await fillFields({ Weight: '67' });
+  await pressButton('Save');
+  await pressButton('66.5 kg');
+  await pressButton('Delete entry');
+
+  await pressButton('Undo');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Weight: 67.0 kg, Today')).toBeOnTheScreen();
 });
 
 test('a longer range charts entries that the month omits', async () => {
