@@ -7,8 +7,9 @@ use image::{DynamicImage, GrayImage, Luma};
 use imageproc::geometric_transformations::{Border, Interpolation, rotate_about_center_no_crop};
 use platenote_server::foods::food::BaseUnit;
 use platenote_server::labels::{
-    Basis, LabelConfig, LabelError, LabelReader, LabelReading, Nutrients, ServingSize,
+    Basis, LabelConfig, LabelError, LabelReader, LabelReading, ServingSize,
 };
+use platenote_server::nutrients::Nutrients;
 
 fn get_fixture_path(file_name: &str) -> PathBuf {
     Path::new(env!("CARGO_MANIFEST_DIR"))

@@ -138,7 +138,9 @@ impl InferenceClient {
     }
 
     pub async fn complete_text(&self, messages: &[ChatMessage]) -> ApiResult<String> {
-        Ok(self.complete(messages, TEXT_TEMPERATURE, None).await?)
+        Ok(self
+            .request_completion(messages, TEXT_TEMPERATURE, None)
+            .await?)
     }
 
     /// `messages` must also describe `schema`, which llama.cpp does not show to the model.
@@ -152,11 +154,13 @@ impl InferenceClient {
             name: schema_name,
             schema,
         };
-        let content = self.complete(messages, 0.0, Some(response_format)).await?;
+        let content = self
+            .request_completion(messages, 0.0, Some(response_format))
+            .await?;
         Ok(serde_json::from_str(&content).map_err(|_| InferenceError::Malformed)?)
     }
 
-    async fn complete(
+    async fn request_completion(
         &self,
         messages: &[ChatMessage],
         temperature: f64,

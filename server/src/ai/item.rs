@@ -1,60 +1,17 @@
 //! One food of a scan result.
 
-use serde::{Deserialize, Serialize};
+use serde::Serialize;
 use utoipa::ToSchema;
 
-use crate::foods::food::{BaseUnit, Food, Portion};
+use crate::{
+    foods::food::{BaseUnit, Food, Portion},
+    nutrients::Nutrients,
+    text::truncate_at_word,
+};
 
 pub const MAX_NAME_LENGTH: usize = 80;
 const MAX_UNIT_LENGTH: usize = 40;
 const MAX_VALUE: f64 = 10_000.0;
-
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct Nutrients {
-    pub kcal: f64,
-    pub protein_g: f64,
-    pub carbs_g: f64,
-    pub fat_g: f64,
-    #[schema(required)]
-    pub fiber_g: Option<f64>,
-    #[schema(required)]
-    pub sugar_g: Option<f64>,
-}
-
-impl Nutrients {
-    fn from_food(food: &Food) -> Self {
-        Self {
-            kcal: food.kcal,
-            protein_g: food.protein_g,
-            carbs_g: food.carbs_g,
-            fat_g: food.fat_g,
-            fiber_g: food.fiber_g,
-            sugar_g: food.sugar_g,
-        }
-    }
-
-    /// Converts values per 100 g or ml to values for `base_amount` of the same unit.
-    pub fn scale_from_100(self, base_amount: f64) -> Self {
-        let scale = |value: f64| value * base_amount / 100.0;
-        Self {
-            kcal: scale(self.kcal),
-            protein_g: scale(self.protein_g),
-            carbs_g: scale(self.carbs_g),
-            fat_g: scale(self.fat_g),
-            fiber_g: self.fiber_g.map(scale),
-            sugar_g: self.sugar_g.map(scale),
-        }
-    }
-
-    fn is_within_limits(&self) -> bool {
-        [self.kcal, self.protein_g, self.carbs_g, self.fat_g]
-            .into_iter()
-            .chain(self.fiber_g)
-            .chain(self.sugar_g)
-            .all(|value| (0.0..=MAX_VALUE).contains(&value))
-    }
-}
 
 #[derive(Clone, Copy, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "lowercase")]
@@ -119,7 +76,9 @@ impl ScanItem {
             name: shorten_text(&name, MAX_NAME_LENGTH),
             qty: measure.qty,
             unit: shorten_text(&measure.unit, MAX_UNIT_LENGTH),
-            nutrients: Nutrients::from_food(food).scale_from_100(measure.qty * measure.unit_size),
+            nutrients: food
+                .get_nutrients()
+                .scale_from_100(measure.qty * measure.unit_size),
             grams_per_unit: food.grams_per_unit.map(|grams| grams * measure.unit_size),
             base_unit: food.unit,
             base_amount_per_unit: Some(measure.unit_size),
@@ -133,23 +92,23 @@ impl ScanItem {
         (1..=MAX_NAME_LENGTH).contains(&self.name.chars().count())
             && self.qty > 0.0
             && self.qty <= MAX_VALUE
-            && self.nutrients.is_within_limits()
+            && self
+                .nutrients
+                .list_values()
+                .all(|value| (0.0..=MAX_VALUE).contains(&value))
     }
 }
 
-/// Truncates `text` to `max_length` characters, at a word boundary if it has one.
+/// Truncates `text` at a word, and removes a remark in parentheses that the limit would split.
 pub fn shorten_text(text: &str, max_length: usize) -> String {
     let text = text.trim();
-    let Some((limit_index, _)) = text.char_indices().nth(max_length) else {
+    let kept_text = truncate_at_word(text, max_length);
+    if kept_text == text {
         return text.to_owned();
+    }
+    let kept_text = match kept_text.rsplit_once(" (") {
+        Some((start, remark)) if !remark.contains(')') => start,
+        _ => kept_text,
     };
-    let kept_text = &text[..limit_index];
-    // A remark in parentheses is removed whole.
-    let open_remark_index = kept_text
-        .rfind(" (")
-        .filter(|index| !kept_text[*index..].contains(')'));
-    let end_index = open_remark_index
-        .or(kept_text.rfind(' '))
-        .unwrap_or(limit_index);
-    text[..end_index].trim_end_matches([',', ' ']).to_owned()
+    kept_text.trim_end_matches([',', ' ']).to_owned()
 }

@@ -8,7 +8,6 @@ mod item;
 mod reply_schema;
 mod reports;
 mod scan;
-mod validation;
 
 use utoipa_axum::router::OpenApiRouter;
 

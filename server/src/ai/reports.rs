@@ -15,12 +15,13 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-use super::{AiServices, ask::MAX_MESSAGE_LENGTH, config::ReportConfig, validation::validate_text};
+use super::{AiServices, ask::MAX_MESSAGE_LENGTH, config::ReportConfig};
 use crate::{
     error::{ApiError, ApiResult, ErrorBody},
     extract::JsonBody,
     installs::AuthenticatedInstall,
     state::AppState,
+    text::validate_text,
 };
 
 const MAX_BODY_BYTES: usize = 64 * 1024;

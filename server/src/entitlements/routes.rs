@@ -60,8 +60,8 @@ async fn get_entitlement(
             expires_at: None,
             will_renew: None,
             usage: EntitlementUsage {
-                scans: QuotaUsage::unused(Feature::Scan),
-                asks: QuotaUsage::unused(Feature::Ask),
+                scans: QuotaUsage::with_no_uses(Feature::Scan),
+                asks: QuotaUsage::with_no_uses(Feature::Ask),
             },
         },
     };

@@ -2,6 +2,8 @@ use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
 use utoipa::ToSchema;
 
+use crate::nutrients::Nutrients;
+
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "text", rename_all = "lowercase")]
@@ -57,6 +59,19 @@ pub struct Food {
     pub serving: Portion,
     pub portions: Vec<Portion>,
     pub source: String,
+}
+
+impl Food {
+    pub fn get_nutrients(&self) -> Nutrients {
+        Nutrients {
+            kcal: self.kcal,
+            protein_g: self.protein_g,
+            carbs_g: self.carbs_g,
+            fat_g: self.fat_g,
+            fiber_g: self.fiber_g,
+            sugar_g: self.sugar_g,
+        }
+    }
 }
 
 pub(super) struct FoodRow {

@@ -13,6 +13,7 @@ use crate::{
     error::{ApiError, ApiResult, ErrorBody},
     extract::{Path, Query},
     state::AppState,
+    text::validate_text,
 };
 
 const RESULT_LIMIT: i64 = 25;
@@ -42,13 +43,7 @@ async fn search_foods(
     State(pool): State<PgPool>,
     Query(parameters): Query<SearchParameters>,
 ) -> ApiResult<CachedJson<Vec<Food>>> {
-    let text = parameters.q.trim();
-    let character_count = text.chars().count();
-    if !(2..=100).contains(&character_count) {
-        return Err(ApiError::InvalidRequest(format!(
-            "q must have 2 to 100 characters, got {character_count}"
-        )));
-    }
+    let text = validate_text("q", &parameters.q, 2..=100)?;
     let foods = search::search_foods(&pool, text, RESULT_LIMIT).await?;
     Ok((CACHE_HEADERS, Json(foods)))
 }

@@ -19,12 +19,12 @@ use crate::{
     state::AppState,
 };
 
-const MAX_BODY_BYTE_COUNT: usize = 32 * 1024;
+const MAX_BODY_BYTES: usize = 32 * 1024;
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(create_token))
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTE_COUNT))
+        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -5,23 +5,24 @@ use std::collections::HashMap;
 use itertools::Itertools;
 
 use super::table::{Nutrient, Table, Vote};
-use super::{Basis, LabelReading, Nutrients, ServingSize};
+use super::{Basis, LabelReading, ServingSize};
+use crate::nutrients::Nutrients;
 
-/// The lead over the runner-up at which a value needs no further pass.
-const CERTAIN_LEAD: f64 = 0.7;
-/// The lead at which a value is accepted after the last pass.
-const MINIMUM_LEAD: f64 = 0.6;
+/// The margin over the second-best value at which a value needs no further pass.
+const CERTAIN_MARGIN: f64 = 0.7;
+/// The margin at which a value is accepted after the last pass.
+const MIN_MARGIN: f64 = 0.6;
 
 /// The total weight of each distinct value read for one field.
-struct Tally<T>(Vec<Vote<T>>);
+struct VoteTotals<T>(Vec<Vote<T>>);
 
-impl<T> Default for Tally<T> {
+impl<T> Default for VoteTotals<T> {
     fn default() -> Self {
         Self(Vec::new())
     }
 }
 
-impl<T: Clone + PartialEq> Tally<T> {
+impl<T: Clone + PartialEq> VoteTotals<T> {
     fn add_votes(&mut self, votes: impl IntoIterator<Item = Vote<T>>) {
         for vote in votes {
             match self.0.iter_mut().find(|total| total.value == vote.value) {
@@ -32,20 +33,20 @@ impl<T: Clone + PartialEq> Tally<T> {
         self.0.sort_by(|a, b| b.weight.total_cmp(&a.weight));
     }
 
-    fn get_winner(&self, minimum_lead: f64) -> Option<T> {
+    fn get_best_value(&self, min_margin: f64) -> Option<T> {
         let first = self.0.first()?;
         let second_weight = self.0.get(1).map_or(0.0, |vote| vote.weight);
-        (first.weight - second_weight >= minimum_lead).then(|| first.value.clone())
+        (first.weight - second_weight >= min_margin).then(|| first.value.clone())
     }
 }
 
 #[derive(Default)]
 pub struct Consensus {
-    basis: Tally<Basis>,
-    serving_size: Tally<ServingSize>,
-    serving_label: Tally<String>,
+    basis: VoteTotals<Basis>,
+    serving_size: VoteTotals<ServingSize>,
+    serving_label: VoteTotals<String>,
     /// Has an entry for each nutrient whose name was read, even without a value.
-    amounts: HashMap<Nutrient, Tally<f64>>,
+    amounts: HashMap<Nutrient, VoteTotals<f64>>,
 }
 
 impl Consensus {
@@ -61,7 +62,7 @@ impl Consensus {
 
     /// Returns a reading that another pass is unlikely to change or complete.
     pub fn get_certain_reading(&self) -> Option<LabelReading> {
-        let reading = self.get_reading(CERTAIN_LEAD)?;
+        let reading = self.get_reading(CERTAIN_MARGIN)?;
         let is_resolved = |nutrient, amount: Option<f64>| {
             amount.is_some() || !self.amounts.contains_key(&nutrient)
         };
@@ -73,24 +74,25 @@ impl Consensus {
 
     /// Returns the reading to accept after the last pass, without any uncertain optional value.
     pub fn get_best_reading(&self) -> Option<LabelReading> {
-        self.get_reading(MINIMUM_LEAD)
+        self.get_reading(MIN_MARGIN)
     }
 
-    /// A rival value counts against an amount only if the reading would be plausible with it, so
+    /// A competing value counts against an amount only if the reading would be plausible with it, so
     /// a pass that read 84 g for 8.4 g cancels nothing.
-    fn get_reading(&self, minimum_lead: f64) -> Option<LabelReading> {
-        let basis = self.basis.get_winner(minimum_lead)?;
-        let serving_size = self.serving_size.get_winner(MINIMUM_LEAD);
+    fn get_reading(&self, min_margin: f64) -> Option<LabelReading> {
+        let basis = self.basis.get_best_value(min_margin)?;
+        let serving_size = self.serving_size.get_best_value(MIN_MARGIN);
         let get_votes = |nutrient| {
             self.amounts
                 .get(&nutrient)
-                .map_or(&[][..], |tally| &tally.0)
+                .map_or(&[][..], |totals| &totals.0)
         };
-        let get_optional_amount = |nutrient| self.amounts.get(&nutrient)?.get_winner(minimum_lead);
+        let get_optional_amount =
+            |nutrient| self.amounts.get(&nutrient)?.get_best_value(min_margin);
         let create_reading = |votes: &[&Vote<f64>]| LabelReading {
             basis,
             serving_size,
-            serving_label: self.serving_label.get_winner(MINIMUM_LEAD),
+            serving_label: self.serving_label.get_best_value(MIN_MARGIN),
             nutrients: Nutrients {
                 kcal: votes[0].value,
                 protein_g: votes[1].value,
@@ -113,10 +115,10 @@ impl Consensus {
         .filter(|votes| create_reading(votes).is_plausible())
         .sorted_by(|a, b| sum_weights(b).total_cmp(&sum_weights(a)));
         let best = combinations.next()?;
-        let has_lead = combinations
+        let has_margin = combinations
             .next()
-            .is_none_or(|rival| sum_weights(&best) - sum_weights(&rival) >= minimum_lead);
-        (has_lead && best.iter().all(|vote| vote.weight >= minimum_lead))
+            .is_none_or(|second_best| sum_weights(&best) - sum_weights(&second_best) >= min_margin);
+        (has_margin && best.iter().all(|vote| vote.weight >= min_margin))
             .then(|| create_reading(&best))
     }
 }

@@ -8,4 +8,4 @@ mod table;
 mod tesseract;
 
 pub use reader::{LabelConfig, LabelError, LabelReader};
-pub use reading::{Basis, LabelReading, Nutrients, ServingSize};
+pub use reading::{Basis, LabelReading, ServingSize};

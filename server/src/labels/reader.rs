@@ -139,7 +139,11 @@ impl LabelReader {
             if let Some(reading) = consensus.get_certain_reading() {
                 return Ok(Some(reading));
             }
-            consensus.add_table(self.run_pass(&job, orientation, *settings).await?.finish());
+            consensus.add_table(
+                self.run_pass(&job, orientation, *settings)
+                    .await?
+                    .into_table(),
+            );
         }
         Ok(consensus.get_best_reading())
     }
@@ -153,7 +157,7 @@ impl LabelReader {
         for orientation in ORIENTATIONS {
             let parser = self.run_pass(job, orientation, PASSES[0]).await?;
             if parser.has_upright_text() {
-                let table = parser.finish();
+                let table = parser.into_table();
                 return Ok((!table.amounts.is_empty()).then_some((orientation, table)));
             }
         }

@@ -1,6 +1,5 @@
-use serde::Deserialize;
-
 use crate::foods::food::BaseUnit;
+use crate::nutrients::{Nutrients, compute_macronutrient_kcal};
 
 /// Labels round energy to 10 kcal and each macronutrient to 1 g.
 const ROUNDING_TOLERANCE_KCAL: f64 = 10.0;
@@ -20,17 +19,6 @@ pub struct ServingSize {
     pub unit: BaseUnit,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Deserialize)]
-#[serde(rename_all = "camelCase")]
-pub struct Nutrients {
-    pub kcal: f64,
-    pub protein_g: f64,
-    pub carbs_g: f64,
-    pub fat_g: f64,
-    pub fiber_g: Option<f64>,
-    pub sugar_g: Option<f64>,
-}
-
 #[derive(Clone, Debug, PartialEq)]
 pub struct LabelReading {
     pub basis: Basis,
@@ -40,19 +28,18 @@ pub struct LabelReading {
     pub nutrients: Nutrients,
 }
 
-impl Nutrients {
-    /// Returns whether `kcal` is within tolerance of the energy that the macronutrients supply.
-    ///
-    /// North American carbohydrate includes fibre, which may count as 0 kcal. European
-    /// carbohydrate excludes it, and fibre adds 2 kcal per gram. Both conventions pass.
-    pub fn is_energy_consistent(&self) -> bool {
-        let fiber_g = self.fiber_g.unwrap_or(0.0);
-        let macro_kcal = 4.0 * (self.protein_g + self.carbs_g) + 9.0 * self.fat_g;
-        let tolerance = ROUNDING_TOLERANCE_KCAL + FACTOR_TOLERANCE_RATIO * self.kcal;
-        let minimum = macro_kcal - 4.0 * fiber_g.min(self.carbs_g) - tolerance;
-        let maximum = macro_kcal + 2.0 * fiber_g + tolerance;
-        (minimum..=maximum).contains(&self.kcal)
-    }
+/// Returns whether `kcal` is within tolerance of the energy that the macronutrients supply.
+///
+/// North American carbohydrate includes fibre, which may count as 0 kcal. European
+/// carbohydrate excludes it, and fibre adds 2 kcal per gram. Both conventions pass.
+fn is_energy_consistent(nutrients: &Nutrients) -> bool {
+    let fiber_g = nutrients.fiber_g.unwrap_or(0.0);
+    let macro_kcal =
+        compute_macronutrient_kcal(nutrients.protein_g, nutrients.carbs_g, nutrients.fat_g);
+    let tolerance = ROUNDING_TOLERANCE_KCAL + FACTOR_TOLERANCE_RATIO * nutrients.kcal;
+    let minimum = macro_kcal - 4.0 * fiber_g.min(nutrients.carbs_g) - tolerance;
+    let maximum = macro_kcal + 2.0 * fiber_g + tolerance;
+    (minimum..=maximum).contains(&nutrients.kcal)
 }
 
 impl LabelReading {
@@ -65,7 +52,7 @@ impl LabelReading {
         };
         let macro_g = nutrients.protein_g + nutrients.carbs_g + nutrients.fat_g;
         // The factor allows for syrups, which weigh up to 1.45 g per millilitre.
-        nutrients.is_energy_consistent()
+        is_energy_consistent(nutrients)
             && food_amount.is_none_or(|amount| macro_g <= amount * 1.45 + 1.0)
             && nutrients.sugar_g.unwrap_or(0.0) <= nutrients.carbs_g + 1.0
             && (self.basis != Basis::PerServing
@@ -90,26 +77,26 @@ mod tests {
 
     #[test]
     fn accepts_energy_within_label_rounding() {
-        assert!(create_nutrients(210.0, None).is_energy_consistent());
+        assert!(is_energy_consistent(&create_nutrients(210.0, None)));
     }
 
     #[test]
     fn rejects_kilojoules_given_as_kcal() {
-        assert!(!create_nutrients(837.0, None).is_energy_consistent());
+        assert!(!is_energy_consistent(&create_nutrients(837.0, None)));
     }
 
     #[test]
     fn accepts_fibre_counted_as_zero_within_carbohydrate() {
-        assert!(create_nutrients(120.0, Some(20.0)).is_energy_consistent());
+        assert!(is_energy_consistent(&create_nutrients(120.0, Some(20.0))));
     }
 
     #[test]
     fn accepts_fibre_counted_in_addition_to_carbohydrate() {
-        assert!(create_nutrients(240.0, Some(20.0)).is_energy_consistent());
+        assert!(is_energy_consistent(&create_nutrients(240.0, Some(20.0))));
     }
 
     #[test]
     fn rejects_energy_that_is_not_a_number() {
-        assert!(!create_nutrients(f64::NAN, None).is_energy_consistent());
+        assert!(!is_energy_consistent(&create_nutrients(f64::NAN, None)));
     }
 }

@@ -44,7 +44,7 @@ pub struct QuotaUsage {
 }
 
 impl QuotaUsage {
-    pub fn unused(feature: Feature) -> Self {
+    pub fn with_no_uses(feature: Feature) -> Self {
         Self {
             used: 0,
             limit: feature.get_limit(),

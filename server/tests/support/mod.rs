@@ -9,13 +9,12 @@ use std::{io::Write, net::SocketAddr, time::Duration};
 
 use axum::{
     Router,
-    body::Body,
+    body::{Body, to_bytes},
     extract::ConnectInfo,
     http::{HeaderMap, Request, StatusCode, header},
 };
 use chrono::{TimeDelta, Utc};
 use clap::{CommandFactory, FromArgMatches};
-use http_body_util::BodyExt;
 use platenote_server::{
     config::ServeConfig,
     entitlements::subscription::{SubscriptionId, SubscriptionReport},
@@ -80,7 +79,7 @@ impl TestServer {
             .await
             .unwrap()
             .into_parts();
-        let bytes = body.collect().await.unwrap().to_bytes();
+        let bytes = to_bytes(body, usize::MAX).await.unwrap();
         TestResponse {
             status: parts.status,
             headers: parts.headers,

@@ -70,7 +70,7 @@ async fn answer_question(
     access: FullAccess,
     JsonBody(request): JsonBody<AskRequest>,
 ) -> ApiResult<Json<AskResponse>> {
-    request.validate()?;
+    request.validate_limits()?;
     let answer = answer_unless_crisis(&pool, &ai, &access, &request).await?;
     let is_supportive_reply = answer.is_none();
     let (text, usage) = match answer {

@@ -2,8 +2,8 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use crate::{
-    ai::validation::validate_text,
     error::{ApiError, ApiResult},
+    text::validate_text,
 };
 
 pub const MAX_MESSAGE_LENGTH: usize = 5000;
@@ -80,7 +80,7 @@ impl DayTotals {
 }
 
 impl AskRequest {
-    pub fn validate(&self) -> ApiResult<()> {
+    pub fn validate_limits(&self) -> ApiResult<()> {
         validate_text("text", &self.text, 1..=MAX_QUESTION_LENGTH)?;
         if self.history.len() > MAX_HISTORY_LENGTH {
             return Err(ApiError::InvalidRequest(format!(

@@ -3,10 +3,10 @@
 use std::sync::LazyLock;
 
 use deunicode::deunicode;
-use itertools::Itertools;
 use regex::Regex;
 
 use super::safety_patterns::{CRISIS_PATTERNS, HARMLESS_IDIOMS, REFERRAL_PATTERNS};
+use crate::foods::terms::split_words;
 
 /// A daily intake up to this is a very-low-calorie diet, which needs medical supervision.
 const MAX_CRISIS_DAILY_KCAL: u32 = 800;
@@ -66,12 +66,8 @@ fn compile_patterns(patterns: &[&str]) -> Regex {
 
 /// Lowercase ASCII words separated by one space, with no apostrophes or thousands separators.
 fn normalize_text(text: &str) -> String {
-    let ascii_text = deunicode(text).to_lowercase().replace('\'', "");
-    let words = THOUSANDS_SEPARATOR_REGEX
-        .replace_all(&ascii_text, "$1$2")
-        .split(|character: char| !character.is_ascii_alphanumeric())
-        .filter(|word| !word.is_empty())
-        .join(" ");
+    let ascii_text = deunicode(text);
+    let words = split_words(&THOUSANDS_SEPARATOR_REGEX.replace_all(&ascii_text, "$1$2")).join(" ");
     (2..).zip(HUNDREDS).fold(words, |text, (digit, name)| {
         text.replace(name, &format!("{digit}00"))
     })

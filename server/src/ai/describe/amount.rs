@@ -60,7 +60,7 @@ const PROTECTED_NAMES: &[[&str; 2]] = &[
 struct Cursor<'a>(&'a [Token]);
 
 impl Cursor<'_> {
-    fn attempt<T>(&mut self, read: impl FnOnce(&mut Self) -> Option<T>) -> Option<T> {
+    fn try_read<T>(&mut self, read: impl FnOnce(&mut Self) -> Option<T>) -> Option<T> {
         let mut copy = *self;
         let value = read(&mut copy)?;
         *self = copy;
@@ -97,16 +97,16 @@ impl Cursor<'_> {
         Some(*value)
     }
 
-    fn read_position(&mut self, words: &[&str]) -> Option<f64> {
+    fn read_word_index(&mut self, words: &[&str]) -> Option<f64> {
         self.read_word(|word| Some(words.iter().position(|known| *known == word)? as f64))
     }
 
     fn read_number_below_100(&mut self) -> Option<f64> {
         let tens = self
-            .read_position(&TENS_WORDS)
+            .read_word_index(&TENS_WORDS)
             .map(|index| (index + 2.0) * 10.0);
         let rest = self
-            .read_position(&SMALL_NUMBER_WORDS)
+            .read_word_index(&SMALL_NUMBER_WORDS)
             .map(|index| index + 1.0);
         tens.into_iter()
             .chain(rest)
@@ -124,10 +124,10 @@ impl Cursor<'_> {
 
     /// Reads the `1/2` of `1 1/2`, or the `and a half` of `one and a half`.
     fn read_added_fraction(&mut self) -> Option<f64> {
-        self.attempt(|cursor| {
+        self.try_read(|cursor| {
             let has_conjunction = cursor.read_any(&["and"]).is_some();
             let numeral =
-                cursor.attempt(|cursor| cursor.read_numeral().filter(|value| *value < 1.0));
+                cursor.try_read(|cursor| cursor.read_numeral().filter(|value| *value < 1.0));
             numeral.or_else(|| {
                 cursor.read_any(ARTICLES).filter(|()| has_conjunction)?;
                 cursor.read_fraction_word()
@@ -152,7 +152,7 @@ impl Cursor<'_> {
             .or_else(|| self.read_number_below_100())
             .or(article);
         if self.read_any(&["hundred"]).is_some() {
-            let rest = self.attempt(|cursor| {
+            let rest = self.try_read(|cursor| {
                 cursor.read_any(&["and"]);
                 cursor.read_number_below_100()
             });
@@ -173,7 +173,7 @@ impl Cursor<'_> {
     }
 
     fn read_unit(&mut self) -> Option<Unit> {
-        let fluid_ounce = self.attempt(|cursor| {
+        let fluid_ounce = self.try_read(|cursor| {
             cursor.read_any(&["fl", "fluid"])?;
             cursor
                 .read_any(&["oz", "ounce", "ounces"])
@@ -184,14 +184,14 @@ impl Cursor<'_> {
 
     /// Without a count, a word is a unit only before `of`, so `granola bar` remains a name.
     fn read_unit_without_count(&mut self) -> Option<Unit> {
-        self.attempt(|cursor| {
+        self.try_read(|cursor| {
             let unit = cursor.read_unit()?;
             cursor.read_any(&["of"]).map(|()| unit)
         })
     }
 
     fn read_amount(&mut self) -> Option<Amount> {
-        let mut count = self.attempt(|cursor| {
+        let mut count = self.try_read(|cursor| {
             cursor.read_any(&["x"]);
             cursor.read_count()
         });

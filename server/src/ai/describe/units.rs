@@ -3,10 +3,10 @@
 use crate::foods::terms::stem_word;
 
 const CUP_ML: f64 = 240.0;
-pub const FLUID_OUNCE: Unit = volume("fl oz", 30.0);
-pub const PIECE: Unit = household("piece", Magnitude::Piece);
-pub const GRAM: Unit = mass("g", 1.0);
-pub const OUNCE: Unit = mass("oz", 28.35);
+pub const FLUID_OUNCE: Unit = define_volume("fl oz", 30.0);
+pub const PIECE: Unit = define_household_unit("piece", Magnitude::Piece);
+pub const GRAM: Unit = define_mass("g", 1.0);
+pub const OUNCE: Unit = define_mass("oz", 28.35);
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Magnitude {
@@ -33,7 +33,7 @@ impl Unit {
     }
 }
 
-const fn mass(label: &'static str, grams: f64) -> Unit {
+const fn define_mass(label: &'static str, grams: f64) -> Unit {
     Unit {
         label,
         magnitude: Magnitude::Grams(grams),
@@ -41,7 +41,7 @@ const fn mass(label: &'static str, grams: f64) -> Unit {
     }
 }
 
-const fn volume(label: &'static str, millilitres: f64) -> Unit {
+const fn define_volume(label: &'static str, millilitres: f64) -> Unit {
     Unit {
         label,
         magnitude: Magnitude::Millilitres(millilitres),
@@ -49,7 +49,7 @@ const fn volume(label: &'static str, millilitres: f64) -> Unit {
     }
 }
 
-const fn household(label: &'static str, magnitude: Magnitude) -> Unit {
+const fn define_household_unit(label: &'static str, magnitude: Magnitude) -> Unit {
     Unit {
         label,
         magnitude,
@@ -62,55 +62,73 @@ const UNITS: &[(Unit, &[&str])] = {
     use Magnitude::{Grams, Millilitres, Piece, Serving};
     &[
         (GRAM, &["gram", "gramme", "gr", "gm", "grm"]),
-        (mass("kg", 1000.0), &["kilo", "kilogram"]),
+        (define_mass("kg", 1000.0), &["kilo", "kilogram"]),
         (OUNCE, &["ounce"]),
-        (mass("lb", 453.6), &["pound"]),
-        (volume("ml", 1.0), &["millilitre", "milliliter"]),
-        (volume("cl", 10.0), &[]),
-        (volume("dl", 100.0), &[]),
-        (volume("l", 1000.0), &["litre", "liter"]),
+        (define_mass("lb", 453.6), &["pound"]),
+        (define_volume("ml", 1.0), &["millilitre", "milliliter"]),
+        (define_volume("cl", 10.0), &[]),
+        (define_volume("dl", 100.0), &[]),
+        (define_volume("l", 1000.0), &["litre", "liter"]),
         (FLUID_OUNCE, &["floz"]),
-        (household("cup", Millilitres(CUP_ML)), &["cupful"]),
         (
-            household("tbsp", Millilitres(15.0)),
+            define_household_unit("cup", Millilitres(CUP_ML)),
+            &["cupful"],
+        ),
+        (
+            define_household_unit("tbsp", Millilitres(15.0)),
             &["tablespoon", "tb", "tbl", "spoon", "spoonful"],
         ),
-        (household("tsp", Millilitres(5.0)), &["teaspoon"]),
-        (household("pint", Millilitres(473.0)), &[]),
-        (household("glass", Millilitres(CUP_ML)), &[]),
-        (household("mug", Millilitres(300.0)), &[]),
-        (household("can", Millilitres(355.0)), &["tin"]),
-        (household("bottle", Millilitres(500.0)), &[]),
-        (household("shot", Millilitres(44.0)), &[]),
-        (household("bowl", Millilitres(CUP_ML)), &[]),
-        (household("plate", Millilitres(1.5 * CUP_ML)), &[]),
-        (household("splash", Millilitres(30.0)), &[]),
-        (household("dollop", Millilitres(15.0)), &["squirt"]),
-        (household("drizzle", Millilitres(10.0)), &[]),
-        (household("handful", Grams(30.0)), &[]),
-        (household("bite", Grams(15.0)), &[]),
-        (household("pat", Grams(7.0)), &["knob"]),
-        (household("square", Grams(10.0)), &[]),
-        (household("sprinkle", Grams(5.0)), &[]),
-        (household("pinch", Grams(0.5)), &["dash"]),
-        (household("slice", Piece), &["rasher"]),
-        (PIECE, &["pc", "chunk"]),
-        (household("strip", Piece), &[]),
-        (household("stick", Piece), &[]),
-        (household("link", Piece), &[]),
-        (household("fillet", Piece), &["filet"]),
-        (household("wedge", Piece), &[]),
-        (household("spear", Piece), &[]),
-        (household("stalk", Piece), &[]),
-        (household("clove", Piece), &[]),
-        (household("ear", Piece), &[]),
-        (household("bar", Piece), &[]),
-        (household("scoop", Serving), &[]),
-        (household("bag", Serving), &[]),
-        (household("packet", Serving), &["pack", "package", "sachet"]),
-        (household("container", Serving), &["tub", "pot", "carton"]),
         (
-            household("serving", Serving),
+            define_household_unit("tsp", Millilitres(5.0)),
+            &["teaspoon"],
+        ),
+        (define_household_unit("pint", Millilitres(473.0)), &[]),
+        (define_household_unit("glass", Millilitres(CUP_ML)), &[]),
+        (define_household_unit("mug", Millilitres(300.0)), &[]),
+        (define_household_unit("can", Millilitres(355.0)), &["tin"]),
+        (define_household_unit("bottle", Millilitres(500.0)), &[]),
+        (define_household_unit("shot", Millilitres(44.0)), &[]),
+        (define_household_unit("bowl", Millilitres(CUP_ML)), &[]),
+        (
+            define_household_unit("plate", Millilitres(1.5 * CUP_ML)),
+            &[],
+        ),
+        (define_household_unit("splash", Millilitres(30.0)), &[]),
+        (
+            define_household_unit("dollop", Millilitres(15.0)),
+            &["squirt"],
+        ),
+        (define_household_unit("drizzle", Millilitres(10.0)), &[]),
+        (define_household_unit("handful", Grams(30.0)), &[]),
+        (define_household_unit("bite", Grams(15.0)), &[]),
+        (define_household_unit("pat", Grams(7.0)), &["knob"]),
+        (define_household_unit("square", Grams(10.0)), &[]),
+        (define_household_unit("sprinkle", Grams(5.0)), &[]),
+        (define_household_unit("pinch", Grams(0.5)), &["dash"]),
+        (define_household_unit("slice", Piece), &["rasher"]),
+        (PIECE, &["pc", "chunk"]),
+        (define_household_unit("strip", Piece), &[]),
+        (define_household_unit("stick", Piece), &[]),
+        (define_household_unit("link", Piece), &[]),
+        (define_household_unit("fillet", Piece), &["filet"]),
+        (define_household_unit("wedge", Piece), &[]),
+        (define_household_unit("spear", Piece), &[]),
+        (define_household_unit("stalk", Piece), &[]),
+        (define_household_unit("clove", Piece), &[]),
+        (define_household_unit("ear", Piece), &[]),
+        (define_household_unit("bar", Piece), &[]),
+        (define_household_unit("scoop", Serving), &[]),
+        (define_household_unit("bag", Serving), &[]),
+        (
+            define_household_unit("packet", Serving),
+            &["pack", "package", "sachet"],
+        ),
+        (
+            define_household_unit("container", Serving),
+            &["tub", "pot", "carton"],
+        ),
+        (
+            define_household_unit("serving", Serving),
             &["portion", "helping", "order", "side"],
         ),
     ]

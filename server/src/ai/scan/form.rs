@@ -10,8 +10,8 @@ use utoipa::ToSchema;
 
 use super::photo::{MAX_PHOTO_BYTES, Photo, create_size_error};
 use crate::{
-    ai::validation::validate_text,
     error::{ApiError, ApiResult},
+    text::validate_text,
 };
 
 /// Leaves room for the text fields and the multipart boundaries.
@@ -46,7 +46,7 @@ pub enum ScanRequest {
 }
 
 impl ScanForm {
-    async fn read(mut multipart: Multipart) -> Result<Self, MultipartError> {
+    async fn read_fields(mut multipart: Multipart) -> Result<Self, MultipartError> {
         let mut form = Self::default();
         while let Some(field) = multipart.next_field().await? {
             match field.name() {
@@ -59,7 +59,7 @@ impl ScanForm {
         Ok(form)
     }
 
-    fn validate(self) -> ApiResult<ScanRequest> {
+    fn into_request(self) -> ApiResult<ScanRequest> {
         let kind =
             ScanKind::deserialize(self.kind.into_deserializer()).map_err(|_: ValueError| {
                 ApiError::InvalidRequest("kind must be meal, label or describe".into())
@@ -91,12 +91,13 @@ impl<S: Send + Sync> FromRequest<S> for ScanRequest {
         let multipart = Multipart::from_request(request, state)
             .await
             .map_err(|rejection| ApiError::InvalidRequest(rejection.body_text()))?;
-        let form = ScanForm::read(multipart)
-            .await
-            .map_err(|error| match error.status() {
-                StatusCode::PAYLOAD_TOO_LARGE => create_size_error(),
-                _ => ApiError::InvalidRequest(error.body_text()),
-            })?;
-        form.validate()
+        let form =
+            ScanForm::read_fields(multipart)
+                .await
+                .map_err(|error| match error.status() {
+                    StatusCode::PAYLOAD_TOO_LARGE => create_size_error(),
+                    _ => ApiError::InvalidRequest(error.body_text()),
+                })?;
+        form.into_request()
     }
 }

@@ -7,12 +7,13 @@ use crate::{
     ai::{
         AiServices,
         inference::{ChatMessage, InferenceClient},
-        item::{NutrientSource, Nutrients, ScanItem},
+        item::{NutrientSource, ScanItem},
         reply_schema::ReplySchema,
     },
     error::{ApiError, ApiResult},
     foods::food::{BaseUnit, Portion},
-    labels::{self, Basis, LabelError, LabelReading, ServingSize},
+    labels::{Basis, LabelError, LabelReading, ServingSize},
+    nutrients::Nutrients,
 };
 
 /// A nutrition table does not name its product, so the user renames the item in Review.
@@ -42,7 +43,7 @@ struct ModelReading {
     base_unit: BaseUnit,
     serving_size: Option<f64>,
     #[serde(flatten)]
-    nutrients: labels::Nutrients,
+    nutrients: Nutrients,
 }
 
 pub async fn scan_label(ai: &AiServices, photo: Photo) -> ApiResult<ScanItem> {
@@ -115,22 +116,7 @@ fn create_item(reading: LabelReading, nutrient_source: NutrientSource) -> ScanIt
         .serving_size
         .filter(|size| size.unit == base_unit)
         .map(|size| size.amount);
-    let labels::Nutrients {
-        kcal,
-        protein_g,
-        carbs_g,
-        fat_g,
-        fiber_g,
-        sugar_g,
-    } = reading.nutrients;
-    let printed = Nutrients {
-        kcal,
-        protein_g,
-        carbs_g,
-        fat_g,
-        fiber_g,
-        sugar_g,
-    };
+    let printed = reading.nutrients;
     let (qty, unit, base_amount_per_unit, nutrients) = match (reading.basis, serving_amount) {
         (Basis::PerServing, _) => (1.0, "serving", serving_amount, printed),
         (_, Some(amount)) => (1.0, "serving", Some(amount), printed.scale_from_100(amount)),

@@ -8,11 +8,12 @@ use crate::{
     ai::{
         describe::resolve_weighed_food,
         inference::InferenceError,
-        item::{MAX_NAME_LENGTH, NutrientSource, Nutrients, ScanItem, shorten_text},
+        item::{MAX_NAME_LENGTH, NutrientSource, ScanItem, shorten_text},
         reply_schema::{Property, ReplySchema},
     },
     error::ApiResult,
     foods::food::BaseUnit,
+    nutrients::Nutrients,
 };
 
 const MAX_FOOD_COUNT: usize = 30;

@@ -72,7 +72,7 @@ async fn stage_foods(
     let reader = tokio::task::spawn_blocking(move || {
         let mut sink = FoodSink::new(sender);
         read_foods(&path, &mut sink)?;
-        sink.finish()
+        sink.flush_and_report()
     });
 
     let mut copy = connection.copy_in_raw(COPY_STATEMENT).await?;

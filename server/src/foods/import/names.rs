@@ -5,7 +5,10 @@ use std::{borrow::Cow, sync::LazyLock};
 use itertools::Itertools;
 use regex::Regex;
 
-use crate::foods::terms::{is_stop_word, split_words};
+use crate::{
+    foods::terms::{is_stop_word, split_words},
+    text::truncate_at_word,
+};
 
 const MAX_NAME_LENGTH: usize = 80;
 const ACRONYMS: &[&str] = &[
@@ -48,7 +51,8 @@ pub fn clean_name(text: &str) -> Option<String> {
         .filter(|word| !word.is_empty())
         .map(recase_word)
         .join(" ");
-    let name = truncate_at_word(&name).trim_matches([' ', ',', ';', ':', '-', '&', '/', '|']);
+    let name = truncate_at_word(&name, MAX_NAME_LENGTH)
+        .trim_matches([' ', ',', ';', ':', '-', '&', '/', '|']);
     let mut characters = name.chars();
     let first_character = characters.next()?;
     name.contains(char::is_alphanumeric)
@@ -72,14 +76,6 @@ fn recase_word(word: &str) -> String {
         recased_word.push_str(&part[kept_length..].to_lowercase());
     }
     recased_word
-}
-
-fn truncate_at_word(name: &str) -> &str {
-    match name.char_indices().nth(MAX_NAME_LENGTH) {
-        None => name,
-        Some((end, ' ')) => &name[..end],
-        Some((end, _)) => &name[..name[..end].rfind(' ').unwrap_or(end)],
-    }
 }
 
 pub fn remove_coding_notes(text: &str) -> String {

@@ -1,9 +1,10 @@
 //! Plausibility rules for the nutrients of every import format.
 
 use super::report::SkipReason;
-use crate::foods::food::BaseUnit;
-
-pub const KILOJOULES_PER_KCAL: f64 = 4.184;
+use crate::{
+    foods::food::BaseUnit,
+    nutrients::{Nutrients, compute_macronutrient_kcal},
+};
 
 /// Pure fat has 900 kcal per 100 g; values scaled up from a rounded label exceed that slightly.
 const MAX_KCAL: f64 = 950.0;
@@ -22,16 +23,6 @@ pub struct RawNutrients {
     pub fat_g: Option<f64>,
     pub fiber_g: Option<f64>,
     pub sugar_g: Option<f64>,
-}
-
-#[derive(Debug, PartialEq, serde::Serialize)]
-pub struct Nutrients {
-    kcal: f64,
-    protein_g: f64,
-    carbs_g: f64,
-    fat_g: f64,
-    fiber_g: Option<f64>,
-    sugar_g: Option<f64>,
 }
 
 pub fn round_to_hundredths(value: f64) -> f64 {
@@ -56,7 +47,7 @@ pub fn validate_nutrients(raw: RawNutrients, unit: BaseUnit) -> Result<Nutrients
         return Err(SkipReason::ImpossibleValue);
     }
 
-    let macronutrient_kcal = 4.0 * protein_g + 4.0 * carbs_g + 9.0 * fat_g;
+    let macronutrient_kcal = compute_macronutrient_kcal(protein_g, carbs_g, fat_g);
     // A missing macronutrient is 0 only if the others explain the energy, as for an oil.
     if macronutrients.contains(&None) && kcal > 1.1 * macronutrient_kcal + 5.0 {
         return Err(SkipReason::MissingMacronutrient);
@@ -65,7 +56,7 @@ pub fn validate_nutrients(raw: RawNutrients, unit: BaseUnit) -> Result<Nutrients
     // Sugar above the carbohydrate total is a typing error in a value that the app can do without.
     let sugar_g = raw.sugar_g.filter(|&grams| grams <= 1.1 * carbs_g + 1.0);
     // Carbohydrate other than sugar may be fibre or a sweetener, with almost no energy.
-    let min_kcal = 4.0 * protein_g + 4.0 * sugar_g.unwrap_or_default() + 9.0 * fat_g;
+    let min_kcal = compute_macronutrient_kcal(protein_g, sugar_g.unwrap_or_default(), fat_g);
     let is_kilojoules =
         macronutrient_kcal >= 30.0 && (3.9..=4.5).contains(&(kcal / macronutrient_kcal));
     if kcal < 0.5 * min_kcal - 10.0 || kcal > macronutrient_kcal + MAX_ALCOHOL_KCAL || is_kilojoules

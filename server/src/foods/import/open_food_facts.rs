@@ -12,13 +12,16 @@ use serde::Deserialize;
 use serde_json::Value;
 
 use super::{
-    nutrients::{KILOJOULES_PER_KCAL, RawNutrients},
+    nutrients::RawNutrients,
     portions::{create_portion, create_product_serving},
     progress::track_progress,
     report::SkipReason,
     sink::{FoodRecord, FoodSink},
 };
-use crate::foods::food::{BaseUnit, FoodSource, Portion};
+use crate::{
+    foods::food::{BaseUnit, FoodSource, Portion},
+    nutrients::KILOJOULES_PER_KCAL,
+};
 
 /// A package without a stated serving is one serving if it is within both limits.
 const MAX_SINGLE_SERVING_AMOUNT: f64 = 500.0;

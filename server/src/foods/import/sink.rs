@@ -8,13 +8,16 @@ use tokio::sync::mpsc;
 
 use super::{
     names::clean_name,
-    nutrients::{Nutrients, RawNutrients, validate_nutrients},
+    nutrients::{RawNutrients, validate_nutrients},
     report::{ImportReport, SkipReason},
 };
-use crate::foods::{
-    barcode::normalize_imported_barcode,
-    food::{BaseUnit, FoodSource, Portion},
-    terms::extract_terms,
+use crate::{
+    foods::{
+        barcode::normalize_imported_barcode,
+        food::{BaseUnit, FoodSource, Portion},
+        terms::extract_terms,
+    },
+    nutrients::Nutrients,
 };
 
 /// The column order is the field order of `StagedFood`.
@@ -88,7 +91,7 @@ impl FoodSink {
         self.report.skip_row(reason, location);
     }
 
-    pub fn finish(mut self) -> anyhow::Result<ImportReport> {
+    pub fn flush_and_report(mut self) -> anyhow::Result<ImportReport> {
         self.send_batch()?;
         Ok(self.report)
     }

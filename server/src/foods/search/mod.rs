@@ -19,7 +19,6 @@ pub struct FoodMatch {
     /// The ranking's distance from the query; lower is better.
     pub penalty: f64,
     pub is_generic: bool,
-    pub report_count: i32,
     /// The terms that the query matched, directly or by a synonym, compound or typo correction.
     pub matched_terms: Vec<String>,
     /// Query words that matched only an alias of the food.
@@ -83,7 +82,6 @@ async fn find_matches(
             food: rows.swap_remove(index).into(),
             penalty: item.penalty,
             is_generic: item.candidate.is_generic,
-            report_count: item.candidate.report_count,
             matched_terms: item
                 .query_match
                 .terms

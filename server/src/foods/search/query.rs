@@ -11,7 +11,7 @@ use crate::foods::terms::{is_stop_word, split_words, stem_word};
 const MAX_WORD_COUNT: usize = 10;
 /// Each reading is an index scan, so the words before the last share this many completions and
 /// corrections.
-const SHARED_GUESS_COUNT: usize = 8;
+const SHARED_INEXACT_READING_COUNT: usize = 8;
 
 // A reading of a word costs one of these, less a bonus for how frequent its term is.
 const COMPLETION_PENALTY: f64 = 2.0;
@@ -93,10 +93,10 @@ impl SearchQuery {
                 let is_last = following_words.is_empty();
                 let mut alternatives = read_word(word, is_last, vocabulary, mode);
                 if !is_last {
-                    limit_guesses(
+                    limit_inexact_readings(
                         &mut alternatives,
                         word,
-                        (SHARED_GUESS_COUNT / (words.len() - 1)).max(1),
+                        (SHARED_INEXACT_READING_COUNT / (words.len() - 1)).max(1),
                     );
                 }
                 clauses.push(Clause::new(alternatives, is_optional_word(word)));
@@ -205,15 +205,19 @@ fn read_word(
     single_terms.chain(compounds).collect()
 }
 
-/// Keeps the literal reading of `word` and its `max_guess_count` best other readings.
-fn limit_guesses(alternatives: &mut Vec<Alternative>, word: &str, max_guess_count: usize) {
+/// Keeps the literal reading of `word` and its `max_inexact_count` best other readings.
+fn limit_inexact_readings(
+    alternatives: &mut Vec<Alternative>,
+    word: &str,
+    max_inexact_count: usize,
+) {
     let literal_terms = [stem_word(word)];
     alternatives.sort_by(|first, second| first.penalty.total_cmp(&second.penalty));
-    let mut guess_count = 0;
+    let mut inexact_count = 0;
     alternatives.retain(|alternative| {
         let is_literal = alternative.terms == literal_terms;
-        guess_count += usize::from(!is_literal);
-        is_literal || guess_count <= max_guess_count
+        inexact_count += usize::from(!is_literal);
+        is_literal || inexact_count <= max_inexact_count
     });
 }
 
@@ -254,13 +258,13 @@ mod tests {
     use super::*;
 
     #[test]
-    fn limit_guesses_keeps_the_literal_reading_and_the_best_guess() {
+    fn keeps_the_literal_reading_and_the_best_inexact_one() {
         let mut alternatives = Vec::from(
             [("chip", 1.0), ("chi", 3.0), ("chicken", 0.0)]
                 .map(|(term, penalty)| Alternative::new(vec![term.into()], penalty)),
         );
 
-        limit_guesses(&mut alternatives, "chi", 1);
+        limit_inexact_readings(&mut alternatives, "chi", 1);
 
         let terms = alternatives
             .iter()

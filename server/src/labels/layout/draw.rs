@@ -11,7 +11,7 @@ const BASELINE_Y: usize = CAP_HEIGHT * 14 / 10;
 const LINE_HEIGHT: usize = CAP_HEIGHT * 19 / 10;
 /// Tesseract tends to join a value to its name, so spaces are widened up to this width.
 const WORD_GAP: usize = CAP_HEIGHT * 8 / 10;
-const MAXIMUM_LINE_WIDTH: usize = 3000;
+const MAX_LINE_WIDTH: usize = 3000;
 /// Darkens thin strokes and decimal points, which blur makes fainter than bold print.
 const INK_GAIN: f32 = 1.25;
 
@@ -39,7 +39,7 @@ fn sample_columns(segment: &Segment, horizontal_stretch: f32) -> Vec<Column> {
     let step_x = step_y / horizontal_stretch;
     let margin = 0.6 * segment.cap_height;
     let column_count = ((segment.get_width() + 2.0 * margin) / step_x) as usize;
-    (0..column_count.min(MAXIMUM_LINE_WIDTH))
+    (0..column_count.min(MAX_LINE_WIDTH))
         .map(|index| {
             let baseline_x = segment.left - margin + index as f32 * step_x;
             let baseline_y = segment.get_baseline_y(baseline_x);
@@ -67,7 +67,7 @@ fn widen_word_gaps(columns: &[Column]) -> Vec<Column> {
         .filter(|run| is_blank(&run[0]))
         .map(|run| run.len() as f32);
     let letter_gap = get_quantile(gap_widths, 0.4).min(0.15 * CAP_HEIGHT as f32);
-    let minimum_word_gap = (letter_gap + 0.2 * CAP_HEIGHT as f32) as usize;
+    let min_word_gap = (letter_gap + 0.2 * CAP_HEIGHT as f32) as usize;
     let mut result = Vec::new();
     for (index, run) in runs.iter().enumerate() {
         if is_dot(run) && index > 0 && index + 1 < runs.len() {
@@ -83,7 +83,7 @@ fn widen_word_gaps(columns: &[Column]) -> Vec<Column> {
             } else {
                 0
             };
-            let excess = (run.len() + 1).saturating_sub(minimum_word_gap + bearing);
+            let excess = (run.len() + 1).saturating_sub(min_word_gap + bearing);
             let extra_width = (3 * excess).min(WORD_GAP.saturating_sub(run.len()));
             result.extend(vec![BLANK_COLUMN; extra_width]);
         }

@@ -7,11 +7,11 @@ use itertools::Itertools;
 
 use super::ink::{create_glyph_mask, measure_ink};
 
-const MINIMUM_GLYPH_HEIGHT: f32 = 7.0;
+const MIN_GLYPH_HEIGHT: f32 = 7.0;
 /// Blurred letters merge, so one shape can be a whole word.
-const MAXIMUM_ASPECT_RATIO: f32 = 7.0;
+const MAX_ASPECT_RATIO: f32 = 7.0;
 /// In glyph heights. It spans a space between words but not one between columns.
-const MAXIMUM_GAP: f32 = 1.3;
+const MAX_GAP: f32 = 1.3;
 
 /// The bounding box of a connected shape.
 #[derive(Clone, Copy)]
@@ -42,8 +42,8 @@ impl Glyph {
     }
 
     fn has_text_shape(&self) -> bool {
-        self.get_height() >= MINIMUM_GLYPH_HEIGHT
-            && self.right - self.left <= MAXIMUM_ASPECT_RATIO * self.get_height()
+        self.get_height() >= MIN_GLYPH_HEIGHT
+            && self.right - self.left <= MAX_ASPECT_RATIO * self.get_height()
     }
 
     /// Returns how badly `next` continues this glyph's text, or `None` when it cannot.
@@ -52,7 +52,7 @@ impl Glyph {
         let taller = self.get_height().max(next.get_height());
         let overlap = self.bottom.min(next.bottom) - self.top.max(next.top);
         let gap = next.left - self.right;
-        (taller <= 2.0 * shorter && overlap >= 0.5 * shorter && gap <= MAXIMUM_GAP * taller)
+        (taller <= 2.0 * shorter && overlap >= 0.5 * shorter && gap <= MAX_GAP * taller)
             .then_some(gap.max(0.0) + 2.0 * (taller - overlap))
     }
 }
@@ -70,8 +70,8 @@ impl InkLayer {
         let ink = measure_ink(photo);
         let mask = create_glyph_mask(&ink, threshold);
         let glyph_indices = connected_components(&mask, Connectivity::Eight, Luma([0]));
-        let maximum_index = glyph_indices.iter().copied().max().unwrap_or(0);
-        let mut glyphs = vec![Glyph::EMPTY; maximum_index as usize + 1];
+        let max_index = glyph_indices.iter().copied().max().unwrap_or(0);
+        let mut glyphs = vec![Glyph::EMPTY; max_index as usize + 1];
         for (y, row) in glyph_indices.chunks(photo.width() as usize).enumerate() {
             for (x, index) in row.iter().enumerate().filter(|(_, index)| **index != 0) {
                 let glyph = &mut glyphs[*index as usize];
@@ -101,7 +101,7 @@ impl InkLayer {
         for glyph in glyphs {
             chains.extend(open_chains.extract_if(.., |chain| {
                 let last = get_last(chain);
-                glyph.left - last.right > 2.0 * MAXIMUM_GAP * last.get_height()
+                glyph.left - last.right > 2.0 * MAX_GAP * last.get_height()
             }));
             let best_chain = open_chains
                 .iter_mut()

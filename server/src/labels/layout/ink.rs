@@ -8,9 +8,9 @@ use imageproc::stats::percentile;
 /// Lighting is estimated on a grid with this many blocks along the photo's long side.
 const GRID_BLOCK_COUNT: u32 = 200;
 
-const MINIMUM_CONTRAST: u8 = 40;
+const MIN_CONTRAST: u8 = 40;
 /// A rule spans at least this fraction of the photo's long side; a glyph never does.
-const MINIMUM_RULE_FRACTION: f32 = 0.125;
+const MIN_RULE_FRACTION: f32 = 0.125;
 /// A rule may rise or fall by one pixel in this many.
 const RULE_STEP_LENGTH: usize = 3;
 
@@ -28,9 +28,9 @@ pub fn measure_ink(photo: &GrayImage) -> GrayImage {
         &Mask::square(2),
     );
     // Anything much fainter than the strongest print is paper texture or sensor noise.
-    let minimum_contrast = (percentile(&contrast, 95) / 2).max(MINIMUM_CONTRAST);
+    let min_contrast = (percentile(&contrast, 95) / 2).max(MIN_CONTRAST);
     combine_with_blocks(&darkness, &contrast, block_size, |darkness, contrast| {
-        (f32::from(darkness) * 255.0 / f32::from(contrast.max(minimum_contrast))) as u8
+        (f32::from(darkness) * 255.0 / f32::from(contrast.max(min_contrast))) as u8
     })
 }
 
@@ -69,9 +69,9 @@ pub fn create_glyph_mask(ink: &GrayImage, threshold: u8) -> GrayImage {
     let mut mask = ink.clone();
     mask.iter_mut()
         .for_each(|pixel| *pixel = u8::from(*pixel > threshold));
-    let minimum_length = (ink.width().max(ink.height()) as f32 * MINIMUM_RULE_FRACTION) as u16;
-    let without_vertical = remove_vertical_rules(&mask, minimum_length);
-    let without_horizontal = rotate270(&remove_vertical_rules(&rotate90(&mask), minimum_length));
+    let min_length = (ink.width().max(ink.height()) as f32 * MIN_RULE_FRACTION) as u16;
+    let without_vertical = remove_vertical_rules(&mask, min_length);
+    let without_horizontal = rotate270(&remove_vertical_rules(&rotate90(&mask), min_length));
     for ((pixel, a), b) in mask
         .iter_mut()
         .zip(&*without_vertical)
@@ -83,7 +83,7 @@ pub fn create_glyph_mask(ink: &GrayImage, threshold: u8) -> GrayImage {
 }
 
 /// A morphological path opening, which also follows rules that are tilted or curved.
-fn remove_vertical_rules(mask: &GrayImage, minimum_length: u16) -> GrayImage {
+fn remove_vertical_rules(mask: &GrayImage, min_length: u16) -> GrayImage {
     let width = mask.width() as usize;
     let rows = || mask.as_raw().chunks(width).enumerate();
     let mut lengths = vec![0_u16; mask.as_raw().len()];
@@ -91,7 +91,7 @@ fn remove_vertical_rules(mask: &GrayImage, minimum_length: u16) -> GrayImage {
     add_path_lengths(&mut lengths, width, rows().rev());
     let mut result = mask.clone();
     for (pixel, length) in result.iter_mut().zip(lengths) {
-        *pixel &= u8::from(length < minimum_length);
+        *pixel &= u8::from(length < min_length);
     }
     result
 }

@@ -20,10 +20,10 @@ use self::rows::find_rows;
 use self::segment::{Segment, get_quantile};
 
 /// Text that is tilted more than this, about 7 degrees, is levelled and analysed again.
-const MAXIMUM_SLOPE: f32 = 0.12;
+const MAX_SLOPE: f32 = 0.12;
 
 /// Text that spans less than this fraction of the photo is enlarged and analysed again.
-const MINIMUM_FRAME_FRACTION: f32 = 0.65;
+const MIN_FRAME_FRACTION: f32 = 0.65;
 
 /// The parameters of one OCR pass.
 #[derive(Clone, Copy)]
@@ -38,10 +38,10 @@ pub struct PassSettings {
 
 /// Returns the input of `extract_lines`. Resizing it once keeps each pass fast on a large photo.
 pub fn convert_to_grayscale(photo: &DynamicImage) -> DynamicImage {
-    const MAXIMUM_SIDE: u32 = 2400;
+    const MAX_SIDE: u32 = 2400;
     let gray = DynamicImage::from(photo.to_luma8());
-    if gray.width().max(gray.height()) > MAXIMUM_SIDE {
-        gray.thumbnail(MAXIMUM_SIDE, MAXIMUM_SIDE)
+    if gray.width().max(gray.height()) > MAX_SIDE {
+        gray.thumbnail(MAX_SIDE, MAX_SIDE)
     } else {
         gray
     }
@@ -68,25 +68,27 @@ pub fn extract_lines(
     let layers = create_layers(resize(&photo), settings);
     let rows = find_rows(&layers);
     let frame = TextFrame::new(&rows);
-    let is_tilted = frame.slope.abs() > MAXIMUM_SLOPE;
-    let is_small =
-        frame.width.max(frame.height) < MINIMUM_FRAME_FRACTION * settings.long_side as f32;
+    let is_tilted = frame.slope.abs() > MAX_SLOPE;
+    let is_small = frame.width.max(frame.height) < MIN_FRAME_FRACTION * settings.long_side as f32;
     if frame.width <= 0.0 || !(is_tilted || is_small) {
         return draw_lines(&rows, settings);
     }
 
     let [left, top, width, height] = [frame.left, frame.top, frame.width, frame.height]
         .map(|length| (length * scale).ceil() as u32);
-    let mut close_up = resize(&photo.crop_imm(left, top, width, height));
+    let mut cropped_photo = resize(&photo.crop_imm(left, top, width, height));
     if is_tilted {
-        close_up = rotate_about_center_no_crop(
-            &close_up,
+        cropped_photo = rotate_about_center_no_crop(
+            &cropped_photo,
             -frame.slope.atan(),
             Interpolation::Bilinear,
             Border::Replicate,
         );
     }
-    draw_lines(&find_rows(&create_layers(close_up, settings)), settings)
+    draw_lines(
+        &find_rows(&create_layers(cropped_photo, settings)),
+        settings,
+    )
 }
 
 /// Returns the dark print on a light background and the light print on a dark one.

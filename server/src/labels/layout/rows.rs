@@ -6,12 +6,12 @@ use super::glyphs::InkLayer;
 use super::segment::{Segment, SlopeField, get_quantile};
 
 /// Bounds the work on a photo of a texture or of a full page of text.
-const MAXIMUM_SEGMENT_COUNT: usize = 1500;
-const MAXIMUM_ROW_COUNT: usize = 100;
+const MAX_SEGMENT_COUNT: usize = 1500;
+const MAX_ROW_COUNT: usize = 100;
 /// The calories on a US label are about twice as tall as their name.
-const MAXIMUM_HEIGHT_RATIO: f32 = 2.3;
+const MAX_HEIGHT_RATIO: f32 = 2.3;
 /// In cap heights, between one segment's extended baseline and the next one's.
-const MAXIMUM_BASELINE_OFFSET: f32 = 0.8;
+const MAX_BASELINE_OFFSET: f32 = 0.8;
 
 /// Returns the rows of text from top to bottom, each with its segments from left to right.
 pub fn find_rows(layers: &[InkLayer; 2]) -> Vec<Vec<Segment<'_>>> {
@@ -35,7 +35,7 @@ pub fn find_rows(layers: &[InkLayer; 2]) -> Vec<Vec<Segment<'_>>> {
     let rows = link_segments(remove_overlapping_segments(segments), &slope_field)
         .into_iter()
         .filter(|row| row.iter().any(is_word))
-        .k_largest_by_key(MAXIMUM_ROW_COUNT, |row| {
+        .k_largest_by_key(MAX_ROW_COUNT, |row| {
             row.iter().map(|segment| segment.glyph_count).max()
         })
         .collect_vec();
@@ -63,7 +63,7 @@ fn find_segments(layer: &InkLayer) -> (Vec<Segment<'_>>, SlopeField) {
     let chains = layer
         .chain_glyphs()
         .into_iter()
-        .k_largest_by_key(MAXIMUM_SEGMENT_COUNT, Vec::len)
+        .k_largest_by_key(MAX_SEGMENT_COUNT, Vec::len)
         .collect_vec();
     let slope_field = SlopeField::new(&chains);
     let segments = chains
@@ -166,10 +166,10 @@ fn get_link_cost(left: &Segment, right: &Segment, slope: f32) -> Option<f32> {
     let shorter = left.cap_height.min(right.cap_height);
     let taller = left.cap_height.max(right.cap_height);
     let gap = right.left - left.right;
-    if gap < -0.5 * shorter || taller > MAXIMUM_HEIGHT_RATIO * shorter {
+    if gap < -0.5 * shorter || taller > MAX_HEIGHT_RATIO * shorter {
         return None;
     }
     let expected_y = left.get_baseline_y(left.right) + slope * gap;
     let offset = (right.get_baseline_y(right.left) - expected_y).abs();
-    (offset <= MAXIMUM_BASELINE_OFFSET * taller).then_some(gap + 8.0 * offset)
+    (offset <= MAX_BASELINE_OFFSET * taller).then_some(gap + 8.0 * offset)
 }

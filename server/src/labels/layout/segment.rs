@@ -5,7 +5,7 @@ use itertools::Itertools;
 use super::glyphs::{Glyph, InkLayer};
 
 /// Fewer glyphs than this give no reliable slope.
-const MINIMUM_SLOPE_GLYPH_COUNT: usize = 6;
+const MIN_SLOPE_GLYPH_COUNT: usize = 6;
 /// Each point of a baseline is fitted to this many neighbouring glyphs.
 const BASELINE_WINDOW_SIZE: usize = 11;
 
@@ -61,7 +61,7 @@ impl<'a> Segment<'a> {
 
     /// Returns whether the segment is long enough to measure the text's slope and proportions.
     pub fn is_phrase(&self) -> bool {
-        self.aligned_glyph_count >= MINIMUM_SLOPE_GLYPH_COUNT
+        self.aligned_glyph_count >= MIN_SLOPE_GLYPH_COUNT
     }
 
     pub fn get_width(&self) -> f32 {
@@ -116,7 +116,7 @@ impl SlopeField {
 
 /// The Theil-Sen estimator, which ignores descenders as outliers.
 fn fit_slope(glyphs: &[Glyph]) -> Option<f32> {
-    if glyphs.len() < MINIMUM_SLOPE_GLYPH_COUNT {
+    if glyphs.len() < MIN_SLOPE_GLYPH_COUNT {
         return None;
     }
     let slopes = glyphs.iter().enumerate().flat_map(|(index, a)| {

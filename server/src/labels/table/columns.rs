@@ -5,8 +5,8 @@ use itertools::Itertools;
 use super::Vote;
 use super::line::{Quantity, Row, Unit, parse_number};
 use super::vocabulary::get_edit_distance;
+use crate::nutrients::KILOJOULES_PER_KCAL;
 
-const KILOJOULES_PER_KCAL: f64 = 4.184;
 /// Scales the weight of a value that needed a repair, so that one pass never makes it certain.
 const REPAIR_FACTOR: f64 = 0.7;
 

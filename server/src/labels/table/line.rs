@@ -64,7 +64,7 @@ pub struct Row {
     pub quantities: Vec<Quantity>,
 }
 
-/// A line in lower-case ASCII, with one space between words .
+/// A line in lower-case ASCII, with one space between words.
 pub struct Line {
     pub text: String,
     word_confidences: Vec<(Range<usize>, f64)>,

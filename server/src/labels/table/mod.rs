@@ -111,7 +111,7 @@ impl TableParser {
             || self.rows.iter().any(|row| row.nutrient.is_some())
     }
 
-    pub fn finish(self) -> Table {
+    pub fn into_table(self) -> Table {
         let Some((energy_index, energy_cells)) = find_energy(&self.rows) else {
             return create_table(&[], None, read_gram_rows(&self.rows));
         };

@@ -67,14 +67,14 @@ fn match_term(word: &str) -> Option<Option<Nutrient>> {
 
 /// Returns the edit distance, or `None` when `word` is too distant to be a misreading of `term`.
 pub fn get_edit_distance(word: &str, term: &str) -> Option<usize> {
-    let maximum_distance = match term.len() {
+    let max_distance = match term.len() {
         ..=4 => 0,
         5..=7 => 1,
         8..=11 => 2,
         _ => 3,
     };
-    if word.len().abs_diff(term.len()) > maximum_distance {
+    if word.len().abs_diff(term.len()) > max_distance {
         return None;
     }
-    Some(strsim::levenshtein(word, term)).filter(|distance| *distance <= maximum_distance)
+    Some(strsim::levenshtein(word, term)).filter(|distance| *distance <= max_distance)
 }

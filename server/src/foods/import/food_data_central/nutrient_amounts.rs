@@ -1,6 +1,6 @@
 //! Maps FoodData Central's nutrients to the catalog's.
 
-use crate::foods::import::nutrients::{KILOJOULES_PER_KCAL, RawNutrients};
+use crate::{foods::import::nutrients::RawNutrients, nutrients::KILOJOULES_PER_KCAL};
 
 #[derive(Clone, Copy)]
 enum Nutrient {

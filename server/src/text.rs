@@ -1,3 +1,5 @@
+//! Length limits for text, counted in characters.
+
 use std::ops::RangeInclusive;
 
 use crate::error::{ApiError, ApiResult};
@@ -18,4 +20,13 @@ pub fn validate_text<'a>(
         )));
     }
     Ok(text)
+}
+
+/// Truncates `text` to `max_length` characters, at a word boundary if it has one.
+pub fn truncate_at_word(text: &str, max_length: usize) -> &str {
+    match text.char_indices().nth(max_length) {
+        None => text,
+        Some((end, ' ')) => &text[..end],
+        Some((end, _)) => &text[..text[..end].rfind(' ').unwrap_or(end)],
+    }
 }

@@ -1,14 +1,13 @@
 //! Imports of the operator's own CSV file.
 
-mod support;
-
 use platenote_server::foods::{
     food::Food,
     import::{ImportArguments, ImportFormat, import_foods},
     search::search_foods,
 };
 use sqlx::PgPool;
-use support::write_temporary_file;
+
+use crate::support::write_temporary_file;
 
 const HEADER: &str = "id,name,unit,kcal,protein_g,carbs_g,fat_g,portions";
 const APPLE_ROW: &str = "apple,Apple,g,52,0.3,14,0.2,";
@@ -40,7 +39,7 @@ async fn search_apples(pool: &PgPool) -> Vec<Food> {
 async fn imports_every_row_of_the_sample_catalog(pool: PgPool) {
     let report = import_csv(
         &pool,
-        include_str!("../../dev/sample-data/sample-catalog.csv"),
+        include_str!("../../../dev/sample-data/sample-catalog.csv"),
     )
     .await;
 
