@@ -128,8 +128,10 @@ impl From<sqlx::Error> for ApiError {
             }
             // A PostgreSQL message can quote a bound value, so only the SQLSTATE is kept.
             sqlx::Error::Database(error) => match error.code().unwrap_or_default() {
-                // Class 57 is operator intervention, such as a restart.
-                code if code.starts_with("57") => Self::Unavailable("the database"),
+                // A connection failure, exhausted resources, or an intervention such as a restart.
+                code if matches!(code.get(..2), Some("08" | "53" | "57")) => {
+                    Self::Unavailable("the database")
+                }
                 code => Self::Internal(anyhow::anyhow!("query failed with SQLSTATE {code}")),
             },
             error => Self::Internal(error.into()),

@@ -1,7 +1,7 @@
 mod support;
 
 use axum::{body::Body, http::Request};
-use platenote_server::router::create_openapi_document;
+use platenote_server::{error::ApiError, router::create_openapi_document};
 use serde_json::json;
 use sqlx::PgPool;
 use support::TestServer;
@@ -59,5 +59,17 @@ fn committed_openapi_document_matches_the_routes() {
     assert!(
         committed == generated,
         "openapi.json is stale: run `npm run api:generate`"
+    );
+}
+
+#[sqlx::test]
+async fn database_at_its_connection_limit_is_reported_as_unavailable(pool: PgPool) {
+    let statement = "DO 'BEGIN RAISE too_many_connections; END'";
+
+    let error = sqlx::raw_sql(statement).execute(&pool).await.unwrap_err();
+
+    assert_eq!(
+        ApiError::from(error).to_string(),
+        "the database is unavailable"
     );
 }

@@ -50,7 +50,7 @@ async fn search_foods(
 
 /// Look up a packaged product
 #[utoipa::path(get, path = "/foods/barcode/{ean}",
-    params(("ean" = String, Path, description = "8, 12, 13 or 14 digits")),
+    params(("ean" = String, Path, description = "8, 12, 13 or 14 digits", pattern = "^([0-9]{8}|[0-9]{12,14})$")),
     responses(
         (status = 200, description = "The product", body = Food),
         (status = "default", description = "Error; 404 for an unknown code", body = ErrorBody),
