@@ -79,6 +79,38 @@ async fn corrects_typos(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn corrects_a_typo_that_a_generic_food_also_has(pool: PgPool) {
+    let rows = (1..=120).map(|id| format!("{id},\"Blueberry jam, type {id}\",,,g,250,0,62,0,,,\n"));
+    let rows = rows.collect::<String>()
+        + "a,Blueberry muffin,,,g,380,5,53,16,,,\n\
+           b,\"Bluberries, canned\",,,g,88,1,22,0,,,\n\
+           c,Gourmet bluberry muffin,Example,,g,380,5,53,16,,,";
+    import_csv_rows(&pool, &rows).await;
+
+    assert_eq!(
+        search_names(&pool, "bluberry muffin").await[0],
+        "Blueberry muffin"
+    );
+}
+
+#[sqlx::test]
+async fn translates_a_two_word_name_in_either_order(pool: PgPool) {
+    let rows = "1,\"Coffee, brewed\",,,g,1,0,0,0,,,\n2,Black coffee,Example,,ml,1,0,0,0,,,";
+    import_csv_rows(&pool, rows).await;
+
+    for text in ["black coffee", "coffee black"] {
+        assert_eq!(search_names(&pool, text).await[0], "Coffee, brewed");
+    }
+}
+
+#[sqlx::test]
+async fn translates_a_corrected_word(pool: PgPool) {
+    import_csv_rows(&pool, "1,\"Pasta, cooked\",,,g,157,6,31,1,,,").await;
+
+    assert_eq!(search_names(&pool, "spagetti").await, ["Pasta, cooked"]);
+}
+
+#[sqlx::test]
 async fn translates_british_names(pool: PgPool) {
     let cases = [
         ("aubergine", "Eggplant, cooked"),

@@ -4,7 +4,7 @@ use itertools::Itertools;
 
 use super::{
     synonyms::find_synonyms,
-    vocabulary::{TermStatistics, Vocabulary, join_compound, split_compound},
+    vocabulary::{COMMON_TERM_WEIGHT, TermStatistics, Vocabulary, join_compound, split_compound},
 };
 use crate::foods::terms::{is_stop_word, split_words, stem_word};
 
@@ -24,6 +24,10 @@ const MAX_PENALTY_GAP: f64 = 1.5;
 /// The last word may be unfinished, so its unlikely completions are kept too.
 const MAX_LAST_COMPLETION_GAP: f64 = 4.0;
 const MIN_TWO_EDIT_LENGTH: usize = 6;
+/// A spelling that is this many times rarer than one a single edit away is a typo in the catalog.
+const MISSPELLING_WEIGHT_RATIO: i32 = 100;
+/// A shorter term is often a real word one edit away from another, such as `basted` and `based`.
+const MIN_MISSPELLING_LENGTH: usize = 7;
 const COMPOUND_PENALTY: f64 = 0.3;
 
 /// Stemmed words for an amount or a quality, which the name of a generic food usually omits.
@@ -184,7 +188,7 @@ fn read_word(
         };
         let alternative = Alternative {
             terms: vec![term.term.clone()],
-            penalty: penalty + get_rarity_penalty(term),
+            penalty: penalty + get_rarity_penalty(term, vocabulary),
             is_correction,
         };
         readings.push((alternative, max_gap));
@@ -227,9 +231,22 @@ fn is_generic_term(term: &str, vocabulary: &Vocabulary) -> bool {
         .is_some_and(|term| term.is_generic)
 }
 
-/// Product names have typos of their own, so a term that no generic food has is less credible.
-fn get_rarity_penalty(term: &TermStatistics) -> f64 {
-    let product_penalty = if term.is_generic {
+/// A different ending is no evidence, since it usually marks another word or a brand.
+fn is_catalog_misspelling(term: &TermStatistics, vocabulary: &Vocabulary) -> bool {
+    term.weight < COMMON_TERM_WEIGHT
+        && term.term.len() >= MIN_MISSPELLING_LENGTH
+        && vocabulary.iter().any(|other| {
+            other.weight / MISSPELLING_WEIGHT_RATIO >= term.weight
+                && other.term[..1] == term.term[..1]
+                && other.term.bytes().last() == term.term.bytes().last()
+                && strsim::osa_distance(&other.term, &term.term) == 1
+        })
+}
+
+/// Product names have many typos, so a term that no generic food has is less credible. So is a
+/// generic food's own typo.
+fn get_rarity_penalty(term: &TermStatistics, vocabulary: &Vocabulary) -> f64 {
+    let product_penalty = if term.is_generic && !is_catalog_misspelling(term, vocabulary) {
         0.0
     } else {
         PRODUCT_ONLY_PENALTY

@@ -24,6 +24,7 @@ const SYNONYM_PAIRS: &[(&str, &str)] = &[
     ("bell pepper", "sweet pepper"),
     ("bicarbonate of soda", "baking soda"),
     ("biscuit", "cookie"),
+    ("black coffee", "brewed coffee"),
     ("blt", "bacon lettuce tomato sandwich"),
     ("bolognese", "meat sauce"),
     ("broad bean", "fava bean"),
@@ -44,8 +45,10 @@ const SYNONYM_PAIRS: &[(&str, &str)] = &[
     ("decaf", "decaffeinated"),
     ("donut", "doughnut"),
     ("double cream", "heavy cream"),
+    ("drip coffee", "brewed coffee"),
     ("fibre", "fiber"),
     ("filet", "fillet"),
+    ("filter coffee", "brewed coffee"),
     ("fish finger", "fish stick"),
     ("fizzy drink", "soft drink"),
     ("flat white", "latte"),
@@ -66,6 +69,7 @@ const SYNONYM_PAIRS: &[(&str, &str)] = &[
     ("lasagne", "lasagna"),
     ("linseed", "flax seed"),
     ("liquorice", "licorice"),
+    ("long black", "brewed coffee"),
     ("mac", "macaroni"),
     ("maize", "corn"),
     ("mangetout", "snowpea"),
@@ -97,6 +101,7 @@ const SYNONYM_PAIRS: &[(&str, &str)] = &[
     ("skimmed", "skim"),
     ("soda", "soft drink"),
     ("soya", "soy"),
+    ("spaghetti", "pasta"),
     ("sparkling", "carbonated"),
     ("spring onion", "green onion"),
     ("sultana", "golden raisin"),
@@ -142,10 +147,11 @@ static SYNONYMS: LazyLock<Vec<Synonym>> = LazyLock::new(|| {
         .collect()
 });
 
+/// `terms` may be in either order, as the words of a query may.
 pub fn find_synonyms(terms: &[String]) -> impl Iterator<Item = &'static Synonym> {
-    SYNONYMS
-        .iter()
-        .filter(move |synonym| synonym.typed_terms == terms)
+    SYNONYMS.iter().filter(move |synonym| {
+        synonym.typed_terms == terms || synonym.typed_terms.iter().rev().eq(terms)
+    })
 }
 
 /// Returns the terms that have a synonym on their own.

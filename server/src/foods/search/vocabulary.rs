@@ -13,7 +13,7 @@ const MAX_CORRECTION_COUNT: i64 = 8;
 const MIN_CORRECTED_LENGTH: usize = 4;
 const MIN_COMPOUND_PART_LENGTH: usize = 3;
 /// A word of generic foods with at least this weight is never treated as a typo or a compound.
-const COMMON_TERM_WEIGHT: i32 = 100;
+pub const COMMON_TERM_WEIGHT: i32 = 100;
 
 pub struct TermStatistics {
     pub term: String,
