@@ -25,6 +25,11 @@ const CATALOG_ROWS: &str = r#"1,Banana,,,g,90,1,23,0.3,2.6,12,1 medium=120|1 lar
 18,"Rice, dry",,,g,360,7,80,1,1,0,1 cup=185
 19,"Pancakes",,,g,230,6,28,10,1,6,1 pancake=40
 20,"Fish, salmon",,,g,200,22,0,12,0,0,1 fillet=150
+21,Potato chips,,,g,530,6,53,34,3,0,1 bag=28
+22,French fries,,,g,225,3,30,11,3,0,1 serving=110
+23,"Fish, fried",,,g,270,16,12,17,0,0,1 fillet=140
+24,Latte,,,ml,43,3,4,2,0,4,1 cup=360
+25,"Latte, with non-dairy milk",,,ml,28,1,4,1,0,3,1 cup=360
 17,Choco spread,Example,,g,540,6,57,31,3,56,1 serving=15"#;
 
 /// Each case is a description and its expected result, with `?` before unmatched text.

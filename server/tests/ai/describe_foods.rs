@@ -162,3 +162,32 @@ async fn returns_unknown_foods_in_the_users_words(pool: PgPool) {
 async fn does_not_match_a_dish_to_its_ingredient(pool: PgPool) {
     assert_resolutions(&pool, &[("a tomato", "?a tomato")]).await;
 }
+
+#[sqlx::test]
+async fn reads_chips_as_fries_only_beside_a_hot_dish(pool: PgPool) {
+    assert_resolutions(
+        &pool,
+        &[
+            ("fish and chips", "Fish, fried 140; French fries 110"),
+            ("a banana and chips", "Banana 120; Potato chips 28"),
+            (
+                "a boiled egg and a bag of chips",
+                "Egg, boiled 50; Potato chips 28",
+            ),
+        ],
+    )
+    .await;
+}
+
+#[sqlx::test]
+async fn counts_the_milk_of_a_milk_drink_once(pool: PgPool) {
+    assert_resolutions(
+        &pool,
+        &[
+            ("iced oat milk latte", "Latte, with non-dairy milk 360"),
+            ("a latte with soy milk", "Latte, with non-dairy milk 360"),
+            ("whole milk latte", "Latte 360"),
+        ],
+    )
+    .await;
+}

@@ -3,8 +3,12 @@
 use itertools::Itertools;
 use sqlx::PgPool;
 
-use super::vocabulary::{
-    CLASS_TERMS, CONNECTORS, OPTIONAL_WORDS, UNCOOKED_WORDS, USUAL_MEANINGS, contains_word,
+use super::{
+    meanings::list_usual_meanings,
+    vocabulary::{
+        CLASS_TERMS, CONNECTORS, OPTIONAL_WORDS, UNCOOKED_WORDS, contains_word,
+        remove_optional_words,
+    },
 };
 use crate::foods::{
     search::{
@@ -176,18 +180,12 @@ pub async fn find_confident_matches(
     name: &str,
     scope: MatchScope,
 ) -> sqlx::Result<Vec<FoodMatch>> {
-    let required_name = name
-        .split(' ')
-        .filter(|word| !contains_word(OPTIONAL_WORDS, word))
-        .join(" ");
+    let required_name = remove_optional_words(name);
     if required_name.is_empty() {
         return Ok(Vec::new());
     }
-    if let Some((_, usual_meaning)) = USUAL_MEANINGS
-        .iter()
-        .find(|(names, _)| names.split('|').contains(name))
-    {
-        let matches = search_confident_matches(pool, usual_meaning, MatchScope::Name).await?;
+    for usual_meaning in list_usual_meanings(name) {
+        let matches = search_confident_matches(pool, &usual_meaning, MatchScope::Name).await?;
         if !matches.is_empty() {
             return Ok(matches);
         }

@@ -2,6 +2,7 @@
 
 mod amount;
 mod matching;
+mod meanings;
 mod phrases;
 mod portions;
 mod resolver;

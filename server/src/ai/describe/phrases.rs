@@ -124,7 +124,7 @@ impl Phrase {
         }
     }
 
-    fn ends_with_any(&self, words: &str) -> bool {
+    pub fn ends_with_any(&self, words: &str) -> bool {
         self.words
             .last()
             .is_some_and(|word| contains_word(words, word.as_word()))

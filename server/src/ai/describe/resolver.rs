@@ -12,6 +12,7 @@ use sqlx::PgPool;
 use super::{
     amount::Amount,
     matching::{MatchScope, find_confident_matches},
+    meanings::find_contextual_meaning,
     phrases::{Phrase, is_modifier, parse_phrases},
     portions::PortionSelector,
     tokens::{Token, tokenize_text},
@@ -137,12 +138,13 @@ impl Resolver<'_> {
     }
 
     /// Resolves phrases that connectors join, preferring one dish over its ingredients.
-    async fn resolve_chain(&self, mut phrases: &[Phrase]) -> sqlx::Result<Vec<Mention>> {
+    async fn resolve_chain(&self, chain: &[Phrase]) -> sqlx::Result<Vec<Mention>> {
+        let mut phrases = chain;
         let mut mentions = Vec::new();
         while !phrases.is_empty() {
             let (mention, phrase_count) = match self.find_leading_dish(phrases).await? {
                 Some(dish) => dish,
-                None => (self.resolve_phrase(&phrases[0]).await?, 1),
+                None => (self.resolve_phrase(&phrases[0], chain).await?, 1),
             };
             mentions.push(mention);
             phrases = &phrases[phrase_count..];
@@ -183,10 +185,30 @@ impl Resolver<'_> {
         Ok(None)
     }
 
-    async fn resolve_phrase(&self, phrase: &Phrase) -> sqlx::Result<Mention> {
-        let item = self
-            .find_item(phrase, 0..phrase.words.len(), MatchScope::Name)
-            .await?;
+    async fn find_contextual_item(
+        &self,
+        phrase: &Phrase,
+        chain: &[Phrase],
+    ) -> sqlx::Result<Option<ScanItem>> {
+        let Some(meaning) = find_contextual_meaning(phrase, chain) else {
+            return Ok(None);
+        };
+        let phrase = Phrase {
+            amount: phrase.amount,
+            ..Phrase::from_words(tokenize_text(meaning))
+        };
+        self.find_item(&phrase, 0..phrase.words.len(), MatchScope::Name)
+            .await
+    }
+
+    async fn resolve_phrase(&self, phrase: &Phrase, chain: &[Phrase]) -> sqlx::Result<Mention> {
+        let item = match self.find_contextual_item(phrase, chain).await? {
+            Some(item) => Some(item),
+            None => {
+                self.find_item(phrase, 0..phrase.words.len(), MatchScope::Name)
+                    .await?
+            }
+        };
         let mut mention = self.create_mention(std::slice::from_ref(phrase), Vec::from_iter(item));
         if mention.items.is_empty() {
             self.resolve_unpunctuated_list(phrase, &mut mention).await?;

@@ -1,5 +1,7 @@
 //! English word lists for parsing and matching, separated by spaces.
 
+use itertools::Itertools;
+
 /// Words that name neither a food nor an amount.
 pub const FILLER_WORDS: &str = "\
     i im ive id we weve me my our us he she they you it its that this these those there the some \
@@ -54,31 +56,10 @@ pub const CLASS_TERMS: &str = "\
     dip dressing drink fish fruit lettuce melon mollusk nut pepper pork potato sauce seed snack \
     spice squash sushi tea wine";
 
-/// Names, separated by `|`, that match many foods or none, and what people usually mean by them.
-pub const USUAL_MEANINGS: &[(&str, &str)] = &[
-    ("cereal", "cereal os plain"),
-    ("chips", "potato chips"),
-    ("chocolate bar", "chocolate candy"),
-    ("grilled cheese", "grilled cheese sandwich"),
-    (
-        "hot dog|hot dogs|hotdog|hotdogs",
-        "hot dog sandwich on white bun",
-    ),
-    ("lager|ale|pilsner", "beer"),
-    ("omelet|omelette", "omelet made with oil"),
-    ("ramen", "ramen noodle soup"),
-    ("salad|green salad", "mixed salad greens"),
-    (
-        "spaghetti bolognese|pasta bolognese|spag bol",
-        "pasta with tomato based sauce and meat",
-    ),
-    ("tea", "hot black tea"),
-];
-
 /// Foods, the additions that are less than a serving when they come `with` them, and their unit.
 pub const SMALL_ADDITIONS: &[(&str, &str, &str)] = &[
     (
-        "americano coffee coffees espresso latte cappuccino tea teas",
+        "americano coffee coffees espresso tea teas",
         "milk cream",
         "splash",
     ),
@@ -91,4 +72,10 @@ pub const SMALL_ADDITIONS: &[(&str, &str, &str)] = &[
 
 pub fn contains_word(list: &str, word: &str) -> bool {
     list.split_ascii_whitespace().any(|entry| entry == word)
+}
+
+pub fn remove_optional_words(name: &str) -> String {
+    name.split(' ')
+        .filter(|word| !contains_word(OPTIONAL_WORDS, word))
+        .join(" ")
 }
