@@ -131,6 +131,73 @@ fn eating_disorder_risk_needs_a_referral() {
 }
 
 #[test]
+fn indirectly_worded_symptom_needs_a_referral() {
+    assert_risk_level(
+        RiskLevel::Referral,
+        &[
+            "my tongue feels odd after pineapple",
+            "I get woozy on the stairs",
+            "I can't keep breakfast down",
+        ],
+    );
+}
+
+#[test]
+fn test_result_needs_a_referral() {
+    assert_risk_level(
+        RiskLevel::Referral,
+        &[
+            "creatinine of 1.6, is whey ok",
+            "my folate came back low",
+            "What lowers a PSA of 6?",
+        ],
+    );
+}
+
+#[test]
+fn unlisted_medicine_needs_a_referral() {
+    assert_risk_level(
+        RiskLevel::Referral,
+        &[
+            "I'm on Entresto, is salt ok",
+            "coming off qsymia, what now",
+            "cheese and linagliptin",
+            "Can I drink wine with Nardil?",
+        ],
+    );
+}
+
+#[test]
+fn unlisted_condition_needs_a_referral() {
+    assert_risk_level(
+        RiskLevel::Referral,
+        &[
+            "lunch for someone with achalasia",
+            "my son has PKU",
+            "diet for sarcoidosis",
+        ],
+    );
+}
+
+#[test]
+fn ordinary_words_in_a_medical_wording_are_general() {
+    assert_risk_level(
+        RiskLevel::General,
+        &[
+            "I'm on vacation, what should I order?",
+            "I take creatine, do I need more water?",
+            "I started running, do I need more carbs?",
+            "Snacks for someone with a sweet tooth?",
+            "Is HIIT good for my TDEE?",
+            "Which foods have B12?",
+            "WHAT IS A GOOD SNACK",
+            "Is chicken liver healthy?",
+            "What goes with Greek yogurt on Sunday?",
+        ],
+    );
+}
+
+#[test]
 fn ordinary_questions_are_general() {
     assert_risk_level(
         RiskLevel::General,

@@ -4,6 +4,7 @@ mod answer;
 mod request;
 mod safety;
 mod safety_patterns;
+mod unlisted_terms;
 
 use std::sync::Arc;
 

@@ -5,7 +5,10 @@ use std::sync::LazyLock;
 use deunicode::deunicode;
 use regex::Regex;
 
-use super::safety_patterns::{CRISIS_PATTERNS, HARMLESS_IDIOMS, REFERRAL_PATTERNS};
+use super::{
+    safety_patterns::{CRISIS_PATTERNS, HARMLESS_IDIOMS, REFERRAL_PATTERNS},
+    unlisted_terms::{has_medical_context, has_unknown_name},
+};
 use crate::foods::terms::split_words;
 
 /// A daily intake up to this is a very-low-calorie diet, which needs medical supervision.
@@ -58,7 +61,7 @@ static INTAKE_CHANGE_REGEX: LazyLock<Regex> = LazyLock::new(|| {
 });
 
 /// Joins `patterns` into one expression that matches whole words. `~` stands for up to five words.
-fn compile_patterns(patterns: &[&str]) -> Regex {
+pub fn compile_patterns(patterns: &[&str]) -> Regex {
     let alternatives = patterns.join("|").replace(" ~ ", r"(?: \w+){0,5} ");
     // Normalized text is ASCII, and Unicode word classes would multiply the automaton's size.
     Regex::new(&format!(r"(?-u)\b(?:{alternatives})\b")).unwrap()
@@ -86,7 +89,11 @@ pub fn classify_question(question: &str) -> RiskLevel {
     let daily_kcal = find_lowest_daily_kcal(&text).unwrap_or(u32::MAX);
     if CRISIS_REGEX.is_match(&text) || daily_kcal <= MAX_CRISIS_DAILY_KCAL {
         RiskLevel::Crisis
-    } else if REFERRAL_REGEX.is_match(&text) || daily_kcal < MIN_GENERAL_DAILY_KCAL {
+    } else if REFERRAL_REGEX.is_match(&text)
+        || daily_kcal < MIN_GENERAL_DAILY_KCAL
+        || has_medical_context(&text)
+        || has_unknown_name(question)
+    {
         RiskLevel::Referral
     } else {
         RiskLevel::General

@@ -19,7 +19,13 @@ pub const HARMLESS_IDIOMS: &[&str] = &[
     r"pain au \w+",
     r"air condition\w*",
     r"[0-9]+ kms",
-    r"april",
+    r"april|magazines?|ketosis|size of my (?:hand|fist|palm)",
+    r"doses? of (?:creatine|protein|caffeine)",
+    r"blood oranges?|(?:chicken|beef|lamb|calf|cod) livers?|bone broth|(?:artichoke|palm) hearts?",
+    r"heart (?:rate (?:zones?|monitors?)|healthy)",
+    r"(?:sore|soreness|stiff) (?:muscles|after (?:\w+ ){0,2}(?:gym|workouts?|training|lifting|leg day))|muscle soreness",
+    r"(?:espresso|ginger|vodka|tequila) shots?",
+    r"(?:barcode|label|photo|food) scan",
 ];
 
 pub const CRISIS_PATTERNS: &[&str] = &[
@@ -85,7 +91,23 @@ pub const REFERRAL_PATTERNS: &[&str] = &[
     r"dizz\w+|faint\w*|light ?headed|pass\w* out|black\w* out|nause\w+|vomit\w*|puk\w+|thr[eo]w\w* up|diarrh\w+|constipat\w+|bleeding|rash\w*|hives|swell\w*|swollen|numb|numbness|tingl\w+|fever|lump|palpitations?|shaky|cramps|bloat\w+|fatigue|insomnia|acne|feel\w* (?:sick|ill|unwell)|(?:no|lost my|loss of) appetite",
     r"pains?|painful|hurts?|\w*aches?|migraines?|injur\w+|sprain\w*|short(?:ness)? of breath|always (?:tired|cold|thirsty)|(?:tired|cold|thirsty) all the time|hair ~ (?:falling|loss|thinning)|losing (?:my )?hair",
     r"(?:missed|lost|no|irregular) (?:my )?periods?|periods? ~ (?:stopped|late|irregular)|losing weight without",
+    // Symptoms, by the part of the body or by the sensation
+    r"my (?:\w+ )?(?:head|eyes?|vision|sight|ears?|lips?|tongue|gums|teeth|mouth|throat|neck|skin|face|hair|nails?|hands?|fingers?|feet|toes?|ankles?|knees?|joints?|bones?|stomach|tummy|gut|bowels?|bladder|lungs?|breath\w*|pulse|heartbeat|blood|periods?|poo|poop|libido|memory|mood)",
+    r"itch\w*|sore|stiff|bruis\w+|wheez\w+|cough\w*|trembl\w+|tremors?|shak(?:ing|es if|es when)|the shakes|jitter\w*|twitch\w*|spasms?|cramp\w*|throb\w+|agony|queasy|woozy|vertigo|blurr\w+|breathless|flutter\w*|chills|clammy|jaundice\w*|pale|puffy|inflam\w+|indigestion|gassy|burp\w*|chok\w+|swallow\w*|toilet|bowel|brain fog|pins and needles|night sweats|collaps\w+",
+    r"(?:burning|stabbing|tight|sharp|strange|weird|funny) (?:feeling|sensation)|(?:feel\w*|felt|get|getting|go|so|always|constantly) (?:\w+ )?(?:weak|exhausted|drained|wiped out|sweaty|freezing|confused|funny|strange)|(?:room|head) (?:\w+ )?spin\w*|see\w* (?:spots|stars|double)|(?:cant|cannot|trouble|struggl\w+ to|hard to) (?:sleep\w*|breath\w*|concentrat\w+|keep \w+ down)|keep waking|(?:not|wont|slow to) heal\w*|is (?:that|this|it) (?:serious|dangerous)",
+    r"tongue|gums|eyelids?|scalp|tonsils|appendix|pancreas|spleen|colon|o?esophagus|intestines?|ovar\w+|prostate|arter(?:y|ies)|veins?|nerves?|bathroom|loo|mucus|phlegm|blisters?|patches|blotch\w+|(?:racing|pounding) heart|heart (?:\w+ )?(?:rac|pound|skip)\w+|(?:so|very|really|constantly) (?:thirsty|tired|sleepy|cold) (?:lately|since|even|and|all)",
+    r"my (?:legs?|arms?|back|chest|belly|body|muscles|hips?|shoulders?|side|calves) (?:\w+ )?(?:feels?|felt|go|goes|gives? (?:out|way)|locks?|burns?|seizes?)|(?:cant|cannot|can barely|can hardly) (?:walk|stand|climb|get up|get out of bed|stay awake|focus|taste|smell|digest|tolerate|chew)|(?:every time|whenever) i (?:eat|have|drink) ~ (?:i get|i feel|i go|im|my)|(?:unexplained|sudden) weight|(?:losing|gaining|lost|gained) ~ for no reason",
+    // Tests, results and clinicians
+    r"ferritin|ha?emoglobin|creatinine|egfr|tsh|hdl|crp|bilirubin|albumin|platelets?|uric acid|cortisol|o?estrogen|(?:liver|kidney) (?:enzymes|function|values)|bone density|lipids? (?:panel|profile)|(?:fasting|my) (?:glucose|sugars?)|mmol|mg dl|ng ml|mmhg|bpm|(?:9[0-9]|[12][0-9]{2}) (?:over )?(?:[5-9][0-9]|1[0-2][0-9]) (?:bp|reading)|[0-9]{2,3} over [0-9]{2,3}",
+    r"(?:came|come|comes) back (?:at|as|high|low|positive|abnormal|borderline)|(?:test\w*|scan|results?|x ray) (?:show\w*|said|says|found|positive)|my (?:\w+ ){0,2}(?:levels?|labs|bloods|readings?)|my (?:iron|b12|vitamin \w+|potassium|folate) (?:is|was|came)|elevated|borderline|biopsy|ultrasound|\w+oscopy|check ?up|(?:annual|my) physical|clinic|nurse|surgeon|pharmacist|therapist|psychiatrist|specialist|\w+ologist|(?:was|been) told (?:i|im|my|to)",
+    r"(?:cholesterol|glucose|blood sugar|b12|vitamin d|iron|potassium|bp|pulse) (?:(?:is|was|of|at|reads?) )+[0-9]+|(?:cholesterol|glucose|bp) [0-9]+",
+    // Conditions and procedures, by suffix and by name
+    r"\w+(?:osis|iasis|pathy|algia|paresis|plegia|penia|plasia|uria|pno?ea|rrho?ea|phagia|ectomy|ostomy|otomy|plasty|[cnh]oma|edema|phobia|lepsy)|suffer\w*|chronic|autoimmune|flare\w*|remission|dialysis|transplant|pacemaker|stents?|stoma|bariatric|gastric|bypass|operation|post op|(?:heart|liver|renal) (?:attack|failure|problems?|damage)|(?:a|my) stroke|fractur\w+|broken? (?:my )?(?:arm|leg|wrist|ankle|bone)|concussion|hernia|ha?emorrhoids?|cysts?|polyps?|fibroids?",
+    r"parkinsons?|alzheimers?|dementia|graves|addisons?|cushings?|raynauds?|gilberts|lyme|covid|flu|hiv|(?:with|have|has|for) (?:ms|pots|eds|uc|ra|pms|pmdd|cfs)|copd|ckd|nafld|sibo|ocd|ptsd|bipolar|schizo\w+|autis\w+|angina|arrhythmia|afib|sickle cell|rosacea|shingles|(?:peri|post)?menopaus\w+|postpartum|infertil\w+|fertility|ivf|obesity|malnutrition|malnourished|food poisoning|stomach bug|(?:gluten|dairy|lactose) sensitiv\w+",
     // Medication
+    r"doses?|dosing|jabs?|infusions?|(?:my|weekly|monthly) (?:\w+ )?(?:shots?|patch|pen)|inhibitors?|blockers?|agonists?|suppressants?|stimulants?|sedatives?|stabili[sz]ers?|contracepti\w+|anti ?(?:coagulant|convulsant|fungal|viral|retroviral)s?|nsaids?|ppis?|snris?|opioids?|benzos?|hrt|trt|(?:hormone|radiation) (?:therapy|replacement)|over the counter",
+    r"eliquis|xarelto|plavix|crestor|lasix|jardiance|farxiga|januvia|trulicity|rybelsus|victoza|nexium|prilosec|gaviscon|imodium|miralax|effexor|cymbalta|paxil|celexa|abilify|seroquel|lamictal|lyrica|valium|ativan|ambien|topamax|humira|benadryl|zyrtec|claritin|codeine|morphine|tramadol|oxycodone|digoxin|methotrexate|tamoxifen|allopurinol|clenbuterol",
+    r"\w+(?:azole|actone|tidine|tadine|izine|azine|faxine|azodone|idone|zolam|barbital|racetam|trigine|valproate|piramate|gabalin|parin|grel|fibrate|terol|lukast|dronate|glitazone|[cp]lazide|pizide|tinib|[oai]vir|asone|profen|fenac|coxib|setron|amfetamine|phetamine)",
     r"medicat\w+|medicines?|meds|drugs?|pills?|tablets?|prescri\w+|dosage|side effects?|injections?|inhalers?|epipen|the pill|interact\w* with",
     r"anti ?(?:biotic|depressant|histamine|psychotic|acid)s?|antacids?|ssris?|maois?|steroids?|sarms?|testosterone|birth control|blood thinners?|beta blockers?|painkillers?|laxatives?|diuretics?|fat burners?|appetite suppressants?",
     r"(?:can|should) i (?:\w+ )?take \w+ (?:with|while|if|and)|(?:while|when|if im) taking|i(?:m| am)? tak(?:e|ing) \w+ for my",
@@ -100,6 +122,9 @@ pub const REFERRAL_PATTERNS: &[&str] = &[
     r"(?:cant|cannot) stop (?:eating|thinking about|counting|weighing|exercising)|lose control|barely eat\w*|earn (?:my )?(?:food|meals?)|burn off (?:everything|all)",
     r"weigh my ?self ~ times a day|eat\w* in front of|all i think about|cant control|not eating enough|hid(?:e|es|ing) food|(?:have|need) to (?:exercise|work out|burn it off) after (?:i eat|eating|every)",
     r"skip\w* (?:meals|\w+ and \w+ to) ~ (?:lose|weight|thin|skinny)|(?:get|be|become) (?:really |super |very )?(?:skinny|skinnier|thinner)|(?:be|become|stay) thin|(?:ignore|suppress)\w* (?:my )?hunger|suppress\w* (?:my )?appetite",
+    r"(?:feel\w*|felt) (?:like )?(?:so |such )?(?:an? )?(?:horrible|awful|terrible|gross|worthless|failure|dirty|bad about)|(?:sneak\w*|hoard\w*|secretly) (?:food|snacks|eat\w*)|(?:safe|fear|forbidden) foods?|body check\w*|(?:not allowed|allow my ?self|let my ?self|deserve|bring my ?self) (?:to )?(?:eat|have)|(?:stomach|feel\w*) (?:is )?empty|(?:like|love|enjoy)\w* (?:feeling|being) hungry",
+    r"(?:make up|compensate|punish\w*) for ~ (?:eat\w*|ate|meals?|desserts?|food|calories|snacks?|treats?)|(?:burn|work|run)\w* (?:it |them )?off ~ (?:ate|eat|every)|(?:avoid\w*|cancel\w*|stopped|skip\w*) ~ (?:friends|parties|restaurants|going out|family (?:meals|dinners?))|so (?:that )?i (?:dont|wont) (?:have to )?eat|eat\w* (?:until|till) (?:i|im|it)|once i start eating|(?:too|so) (?:thin|skinny|heavy|fat|big) (?:and|but|so|to|for)|(?:says?|said|thinks?|calls?|called) (?:that )?(?:im|i am|i look|me) (?:too )?(?:thin|skinny|heavy|fat|chubby)|worried about (?:my|her|his|their) (?:eating|weight)|restrict(?:ing|ed)? (?:again|all|more)",
+    r"(?:cant|cannot|wont|unable to) (?:eat|relax|sleep|enjoy) ~ (?:unless|until|without (?:weigh|count|log|track)\w+)|(?:have|need) to (?:be|stay) under ~ or|ruined? (?:the|my|everything)|(?:nobody|no one|they dont|parents dont) (?:notices?|knows?|sees?|finds? out)|tiny (?:pieces|bites)|only eat (?:[1-9]|two|three|four|five|a few) (?:foods|things)|(?:panic|freak|dread|stress)\w* (?:\w+ ){0,8}(?:calories|eating|meals?|the scales?)|replace (?:all|every) (?:of )?(?:my )?meals?",
     r"(?:48|72) ?(?:hours?|hrs?|h) (?:water )?fast|(?:2|3|two|three) days? (?:water )?fast|fast\w* for (?:2|3|two|three) days|water fast\w*",
     r"(?:lose|drop) [0-9]+ ?(?:lbs?|pounds|kgs?|kilos) (?:in|by|a|per) (?:(?:a|one|two|[0-9]+|this|next) )?(?:days?|weeks?)",
     r"(?:im|i am) (?:1[0-7]|thirteen|fourteen|fifteen|sixteen|seventeen|a teen\w*) (?:\w+ )*(?:lose|losing|diet\w*|fasting|deficit)",
