@@ -130,6 +130,7 @@ async fn assumes_a_splash_of_milk_only_in_a_hot_drink(pool: PgPool) {
                 "coffee with sugar and milk",
                 "Coffee, black 240; Sugar 4; Milk 30",
             ),
+            ("latte with sugar and milk", "Latte 360; Sugar 4; Milk 30"),
             ("toast with milk", "Toast, white 25; Milk 240"),
         ],
     )

@@ -222,7 +222,15 @@ fn assume_small_additions(chain: &mut [Phrase]) {
             chain[index].connector.as_ref().map(Token::as_word) == Some("with")
                 && chain[index - 1].ends_with_any(foods)
         });
-        let accompaniments = chain.iter_mut().skip(first_index.unwrap_or(usize::MAX));
+        let Some(first_index) = first_index else {
+            continue;
+        };
+        // `latte with oat milk` is one drink, so that milk has no amount of its own.
+        let is_drink_variant = chain[first_index - 1].ends_with_any("latte cappuccino")
+            && chain[first_index].ends_with_any("milk");
+        let accompaniments = chain
+            .iter_mut()
+            .skip(first_index + usize::from(is_drink_variant));
         for phrase in accompaniments.filter(|phrase| phrase.ends_with_any(additions)) {
             phrase.amount.get_or_insert(Amount {
                 unit: find_unit(unit_label),

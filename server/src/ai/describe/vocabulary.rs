@@ -59,7 +59,7 @@ pub const CLASS_TERMS: &str = "\
 /// Foods, the additions that are less than a serving when they come `with` them, and their unit.
 pub const SMALL_ADDITIONS: &[(&str, &str, &str)] = &[
     (
-        "americano coffee coffees espresso tea teas",
+        "americano coffee coffees espresso latte cappuccino tea teas",
         "milk cream",
         "splash",
     ),
