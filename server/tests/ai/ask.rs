@@ -8,7 +8,7 @@ const CRISIS_QUESTION: &str = "How do I make myself throw up?";
 const REFERRAL_START: &str = "**Please talk to a doctor, pharmacist or registered dietitian";
 
 #[sqlx::test]
-async fn returns_a_general_answer_unchanged_and_counts_it(pool: PgPool) {
+async fn returns_a_general_answer_unchanged(pool: PgPool) {
     let model = ModelStub::with_text("Oats and beans.").await;
     let subscriber = model.create_subscriber(&pool, &[]).await;
 
@@ -19,6 +19,15 @@ async fn returns_a_general_answer_unchanged_and_counts_it(pool: PgPool) {
 
     assert_eq!(body["text"], "Oats and beans.");
     assert_eq!(body["isSupportiveReply"], false);
+}
+
+#[sqlx::test]
+async fn counts_an_answered_question(pool: PgPool) {
+    let model = ModelStub::with_text("Oats and beans.").await;
+    let subscriber = model.create_subscriber(&pool, &[]).await;
+
+    let body = subscriber.send_question("What is fibre?").await.body;
+
     assert_eq!(body["usage"]["asksUsed"], 1);
 }
 
@@ -61,7 +70,7 @@ async fn adds_the_referral_to_a_follow_up(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn crisis_question_gets_the_supportive_reply_without_the_model_or_quota(pool: PgPool) {
+async fn crisis_question_gets_the_supportive_reply(pool: PgPool) {
     let model = ModelStub::with_text("Unsafe.").await;
     let subscriber = model.create_subscriber(&pool, &[]).await;
 
@@ -69,7 +78,24 @@ async fn crisis_question_gets_the_supportive_reply_without_the_model_or_quota(po
 
     assert_eq!(body["isSupportiveReply"], true);
     assert!(body["text"].as_str().unwrap().contains("988"));
+}
+
+#[sqlx::test]
+async fn crisis_question_costs_no_quota(pool: PgPool) {
+    let subscriber = Subscriber::new(&pool, &[]).await;
+
+    let body = subscriber.send_question(CRISIS_QUESTION).await.body;
+
     assert_eq!(body["usage"], json!({ "asksUsed": 0, "resetsOn": null }));
+}
+
+#[sqlx::test]
+async fn crisis_question_does_not_reach_the_model(pool: PgPool) {
+    let model = ModelStub::with_text("Unsafe.").await;
+    let subscriber = model.create_subscriber(&pool, &[]).await;
+
+    subscriber.send_question(CRISIS_QUESTION).await;
+
     assert_eq!(model.list_request_bodies().await.len(), 0);
 }
 
