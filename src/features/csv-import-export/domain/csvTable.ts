@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { ImportFileError } from './importErrors';
-import { IMPORT_FORMATS, type Field, type ImportFormat } from './importFormats';
+import { IMPORT_FORMATS, type CsvField, type ImportFormat } from './importFormats';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;
@@ -9,7 +9,7 @@ const MAX_HEADER_ROW_NUMBER = 20;
 export interface CsvRow {
   /** As a spreadsheet numbers it. */
   rowNumber: number;
-  cells: Partial<Record<Field, string>>;
+  cells: Partial<Record<CsvField, string>>;
   /** More cells than the header has, so the values may be in the wrong columns. */
   hasExtraCells: boolean;
 }

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { FORMULA_PATTERN } from './formulaEscape';
 
-export type CsvValue = string | number | null;
+type CsvValue = string | number | null;
 
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Enough that a spreadsheet's sums round to the totals on screen. */

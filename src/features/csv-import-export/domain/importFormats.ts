@@ -1,4 +1,4 @@
-export type Field =
+export type CsvField =
   | 'id'
   | 'date'
   | 'time'
@@ -23,9 +23,9 @@ export type Field =
 export interface ImportFormat {
   source: 'Platenote' | 'Cronometer' | 'Lose It' | 'MyFitnessPal';
   kind: 'meals' | 'weights';
-  columns: Partial<Record<Field, string>>;
+  columns: Partial<Record<CsvField, string>>;
   /** The fields whose columns identify the format. */
-  requiredFields: Field[];
+  requiredFields: CsvField[];
 }
 
 export const PLATENOTE_MEAL_COLUMNS = {

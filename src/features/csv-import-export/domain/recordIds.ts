@@ -1,10 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-type Content = (string | number | null)[];
+type RecordContent = (string | number | null)[];
 
 /** The same content always gives the same id, in any letter case. */
-export function deriveId(content: Content): string {
+export function deriveId(content: RecordContent): string {
   const hex = bytesToHex(
     sha256(utf8ToBytes(JSON.stringify(content).toLowerCase())).subarray(0, 16),
   );
@@ -12,7 +12,7 @@ export function deriveId(content: Content): string {
 }
 
 /** Returns a function like `deriveId` that gives each repetition of the same content its own id. */
-export function createOccurrenceIdGenerator(): (content: Content) => string {
+export function createOccurrenceIdGenerator(): (content: RecordContent) => string {
   const occurrenceCounts = new Map<string, number>();
   return (content) => {
     const key = JSON.stringify(content).toLowerCase();

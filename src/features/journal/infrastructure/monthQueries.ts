@@ -10,7 +10,7 @@ import type { LocalDate } from '@/shared/utils/dates';
 import { getMonthEnd } from '../domain/calendarMonth';
 import { getFastedMsByEndDate, type JournalDay } from '../domain/journalDay';
 
-export interface JournalMonth {
+interface JournalMonth {
   monthStart: LocalDate;
   /** Newest first. */
   days: JournalDay[];

@@ -17,23 +17,23 @@ import {
 import type { ReminderSettings } from './reminderSettings';
 
 /** Android holds at most 50 pending triggers and iOS 64. */
-export const MAX_PENDING_COUNT = 48;
+const MAX_PENDING_COUNT = 48;
 const BACKUP_REMINDER_COUNT = 3;
 const BACKUP_REMINDER_TIME = '18:00';
 
 const topicSchema = z.enum([...MEAL_SLOTS, 'water', 'fasting', 'backup']);
-export type ReminderTopic = z.infer<typeof topicSchema>;
+type ReminderTopic = z.infer<typeof topicSchema>;
 
-type Content = Omit<ScheduledNotification, 'id' | 'timestampMs'>;
+type NotificationContent = Omit<ScheduledNotification, 'id' | 'timestampMs'>;
 
-const createMealContent = (title: string): Content => ({
+const createMealContent = (title: string): NotificationContent => ({
   channel: 'meals',
   title,
   body: 'Add it to your journal when you have a moment.',
 });
 
 /** Fixed texts: a notification is readable on the lock screen, so it has no personal figures. */
-const CONTENTS: Record<ReminderTopic, Content> = {
+const CONTENT_BY_TOPIC: Record<ReminderTopic, NotificationContent> = {
   breakfast: createMealContent('Had breakfast?'),
   lunch: createMealContent('Had lunch?'),
   dinner: createMealContent('Had dinner?'),
@@ -61,7 +61,11 @@ export interface ReminderInputs {
 }
 
 function createNotification(topic: ReminderTopic, time: Date): ScheduledNotification {
-  return { ...CONTENTS[topic], id: `${topic}:${time.getTime()}`, timestampMs: time.getTime() };
+  return {
+    ...CONTENT_BY_TOPIC[topic],
+    id: `${topic}:${time.getTime()}`,
+    timestampMs: time.getTime(),
+  };
 }
 
 /** Null for an id that `buildReminderSchedule` did not create. */
@@ -72,7 +76,7 @@ export function parseReminderId(id: string): { topic: ReminderTopic; date: Local
 }
 
 /** The next monthly anniversaries of `referenceAt`. */
-export function getBackupReminderTimes(referenceAt: Timestamp, now: Date): Date[] {
+function getBackupReminderTimes(referenceAt: Timestamp, now: Date): Date[] {
   const reference = parseLocalDate(toLocalDate(new Date(referenceAt)), BACKUP_REMINDER_TIME);
   const firstMonth = Math.max(1, differenceInCalendarMonths(now, reference));
   return Array.from({ length: BACKUP_REMINDER_COUNT + 1 }, (_, index) =>

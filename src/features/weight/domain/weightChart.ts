@@ -94,7 +94,7 @@ export function buildWeightChart(
   };
 }
 
-export interface ValueAxis {
+interface ValueAxis {
   min: number;
   step: number;
   sectionCount: number;

@@ -38,3 +38,13 @@ test('a search result opens its day', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Friday' })).toBeVisible();
 });
+
+test('Retry loads a month that failed to load', async () => {
+  const { connection } = await renderApp();
+  jest.spyOn(connection, 'executeStatement').mockRejectedValueOnce(new Error('disk I/O error'));
+  await pressControl('tab', 'Journal');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Nothing logged in January 2027')).toBeVisible();
+});

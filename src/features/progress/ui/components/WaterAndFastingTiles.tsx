@@ -11,14 +11,14 @@ import { formatCount, formatNumber } from '@/shared/utils/formatNumber';
 
 import type { WeekSummary } from '../../domain/weekSummary';
 
-interface TileProps {
+interface SummaryTileProps {
   icon: IconName;
   accent: Accent;
   value: string;
   detail: string;
 }
 
-function Tile({ icon, accent, value, detail }: TileProps) {
+function SummaryTile({ icon, accent, value, detail }: SummaryTileProps) {
   return (
     <Card className="grow gap-2 p-3.5">
       <IconTile name={icon} accent={accent} />
@@ -50,8 +50,8 @@ function describeFasting({ durationMs, fastCount }: WeekSummary['fasting']) {
 export function WaterAndFastingTiles({ summary }: { summary: WeekSummary }) {
   return (
     <TileRow>
-      <Tile icon="water-outline" accent="cyan" {...describeWater(summary.water)} />
-      <Tile icon="timer-sand" accent="violet" {...describeFasting(summary.fasting)} />
+      <SummaryTile icon="water-outline" accent="cyan" {...describeWater(summary.water)} />
+      <SummaryTile icon="timer-sand" accent="violet" {...describeFasting(summary.fasting)} />
     </TileRow>
   );
 }

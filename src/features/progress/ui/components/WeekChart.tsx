@@ -18,7 +18,7 @@ const BAR_WIDTH_FRACTION = 0.62;
 const FADED_ALPHA = '59';
 const MAX_FONT_SCALE = 1.3;
 
-export interface ChartDay {
+interface ChartDay {
   date: LocalDate;
   /** Null when nothing was logged. */
   value: number | null;
@@ -34,7 +34,7 @@ interface WeekChartProps {
   days: ChartDay[];
 }
 
-function Plot({ label, color, days, width }: Omit<WeekChartProps, 'unit'> & { width: number }) {
+function BarPlot({ label, color, days, width }: Omit<WeekChartProps, 'unit'> & { width: number }) {
   const { colors } = useTheme();
   const columnWidth = width / days.length;
   const spacing = columnWidth * (1 - BAR_WIDTH_FRACTION);
@@ -123,7 +123,7 @@ export function WeekChart({ unit, ...plotProps }: WeekChartProps) {
         style={{ height: PLOT_TOP + PLOT_HEIGHT }}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        {width > 0 && <Plot {...plotProps} width={width} />}
+        {width > 0 && <BarPlot {...plotProps} width={width} />}
       </View>
       <View className="flex-row pt-1">
         {plotProps.days.map((day) => (

@@ -34,13 +34,13 @@ export function AboutScreen() {
       <Header title="About Platenote" subtitle={version && `Version ${version}`} hasBackButton />
       <ScrollBody>
         <SettingCard icon="heart-outline" accent="pink" title="Not medical advice">
-          <MarkdownText>{MEDICAL_DISCLAIMER}</MarkdownText>
+          <MarkdownText variant="body">{MEDICAL_DISCLAIMER}</MarkdownText>
         </SettingCard>
         <SettingCard icon="cellphone-lock" accent="violet" title="What leaves your phone">
-          <MarkdownText>{DATA_SHARING_SUMMARY}</MarkdownText>
+          <MarkdownText variant="body">{DATA_SHARING_SUMMARY}</MarkdownText>
         </SettingCard>
         <SettingCard icon="food-apple-outline" accent="orange" title="Food data">
-          <MarkdownText>{FOOD_DATA_CREDITS}</MarkdownText>
+          <MarkdownText variant="body">{FOOD_DATA_CREDITS}</MarkdownText>
         </SettingCard>
         <ListCard>
           <ListRow
