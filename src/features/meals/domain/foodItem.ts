@@ -99,11 +99,11 @@ export function formatMetricAmount({
   unitOptions,
 }: Amount): string | null {
   if (unit === 'g' || unit === 'ml') return null;
-  if (gramsPerUnit !== null) return `${formatNumber(qty * gramsPerUnit)} g`;
+  if (gramsPerUnit !== null) return `${formatNumber(qty * gramsPerUnit)}\u00A0g`;
   const findBaseAmount = (name: string) =>
     unitOptions.find((option) => option.unit === name)?.baseAmount;
   const [unitSize, mlSize] = [findBaseAmount(unit), findBaseAmount('ml')];
-  return unitSize && mlSize ? `${formatNumber((qty * unitSize) / mlSize)} ml` : null;
+  return unitSize && mlSize ? `${formatNumber((qty * unitSize) / mlSize)}\u00A0ml` : null;
 }
 
 /** `150 g`, or `1 cup (158 g)` for a household unit of known weight. */

@@ -56,7 +56,7 @@ export function BarcodeScanner({ hint, paddingBottom, onScan, onTypeCode }: Barc
           })
         }
       />
-      {/* Keeps the white frame visible against white packaging. */}
+      {/* Separates the controls from white packaging. */}
       <View className="absolute inset-0 bg-scrim opacity-60" />
       <Viewfinder />
       <View className="items-center gap-4 px-4" style={{ paddingBottom }}>

@@ -18,7 +18,7 @@ import { NutrientFields } from './NutrientFields';
 function ItemSummary({ item, onPress }: { item: DraftItem; onPress: () => void }) {
   const nutrients = getNutrients(item);
   const details = MACROS.flatMap(({ key, label }) =>
-    nutrients[key] === null ? [] : `${label} ${formatGrams(nutrients[key])} g`,
+    nutrients[key] === null ? [] : `${label}\u00A0${formatGrams(nutrients[key])}\u00A0g`,
   ).join(' · ');
   return (
     <Pressable

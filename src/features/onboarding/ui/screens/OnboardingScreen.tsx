@@ -6,7 +6,6 @@ import { useTargetsForm } from '@/features/preferences/application/useTargets';
 import { MEDICAL_DISCLAIMER, type WeightUnit } from '@/features/preferences/domain/settings';
 import { NO_TARGETS, type Targets } from '@/features/preferences/domain/targets';
 import { TargetFields } from '@/features/preferences/ui/components/TargetFields';
-import { WeightUnitPicker } from '@/features/preferences/ui/components/WeightUnitPicker';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { Button } from '@/shared/ui/Button';
 import { MarkdownText } from '@/shared/ui/MarkdownText';
@@ -15,6 +14,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { useCompleteOnboarding } from '../../application/useCompleteOnboarding';
 import { AgeStep } from '../components/AgeStep';
 import { StepLayout } from '../components/StepLayout';
+import { WeightUnitCards } from '../components/WeightUnitCards';
 
 /** Android's back button returns to the previous step instead of closing the app. */
 function useStepNumber() {
@@ -55,15 +55,15 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         message="All optional, and easy to change later."
         footer={<Button label="Continue" onPress={targetsForm.handleSubmit(acceptTargets)} />}
       >
-        <TargetFields control={targetsForm.control} />
-        <Button label="Skip for now" variant="text" onPress={() => acceptTargets(NO_TARGETS)} />
         <Button
           label="Restore from a backup"
           variant="text"
           icon="backup-restore"
-          className="-mt-3"
+          className="-mb-2 -mt-5"
           onPress={() => navigation.navigate('Restore')}
         />
+        <TargetFields control={targetsForm.control} />
+        <Button label="Skip for now" variant="text" onPress={() => acceptTargets(NO_TARGETS)} />
       </StepLayout>
     );
   }
@@ -76,7 +76,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         message="Only used if you choose to log your weight."
         footer={<Button label="Continue" onPress={() => setStepNumber(4)} />}
       >
-        <WeightUnitPicker value={weightUnit} onChange={setWeightUnit} />
+        <WeightUnitCards value={weightUnit} onChange={setWeightUnit} />
       </StepLayout>
     );
   }

@@ -5,7 +5,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useTheme } from '@/shared/styles/theme';
 import { Button } from '@/shared/ui/Button';
 import { CameraGate } from '@/shared/ui/CameraGate';
-import { CameraBody, CameraHint } from '@/shared/ui/CameraLayout';
+import { CameraBody, CameraFrame, CameraHint } from '@/shared/ui/CameraLayout';
 import { CameraPreview } from '@/shared/ui/CameraPreview';
 import { IconButton } from '@/shared/ui/IconButton';
 import { useContentBottomPadding } from '@/shared/ui/Screen';
@@ -81,7 +81,7 @@ export function PhotoCapture({ kind }: { kind: PhotoScanKind }) {
           onCameraReady={() => setIsCameraReady(true)}
         />
         <View className="flex-1 items-center justify-center py-4">
-          <View className={`flex-1 border-[3px] border-onCamera ${frameClassName}`} />
+          <CameraFrame className={`flex-1 ${frameClassName}`} />
         </View>
         <View className="items-center gap-3 px-4" style={{ paddingBottom }}>
           <CameraHint>{hint}</CameraHint>
