@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { AddFoodTab } from '@/shared/navigation/routes';
 import { Icon, type IconName } from '@/shared/ui/Icon';
@@ -39,6 +39,7 @@ interface MethodTabsProps {
 }
 
 export function MethodTabs({ visibleTabs, selectedTab, onSelect }: MethodTabsProps) {
+  const { fontScale } = useWindowDimensions();
   const scrollView = useRef<ScrollView>(null);
   // On a narrow phone, a button in another tab can select a tab that is scrolled out of view.
   useEffect(() => {
@@ -65,7 +66,7 @@ export function MethodTabs({ visibleTabs, selectedTab, onSelect }: MethodTabsPro
               aria-label={isAi ? `${label}, AI` : label}
               aria-selected={isSelected}
               onPress={() => onSelect(tab)}
-              className="min-w-[51px] items-center gap-1 px-px active:opacity-60"
+              className={`min-w-[51px] items-center gap-1 active:opacity-60 ${fontScale > 1 ? 'px-1.5' : 'px-px'}`}
             >
               <View
                 className={`h-11 w-11 items-center justify-center rounded-tile ${isSelected ? 'bg-headerSelected' : 'bg-headerOverlay'}`}

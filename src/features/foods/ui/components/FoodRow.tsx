@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { formatAmount, type FoodItem } from '@/features/meals/domain/foodItem';
 import { Quantity } from '@/shared/ui/Quantity';
 import { Text } from '@/shared/ui/Text';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 import { formatNumber } from '@/shared/utils/formatNumber';
 
 interface FoodRowProps {
@@ -14,6 +15,8 @@ interface FoodRowProps {
 }
 
 export function FoodRow({ item, onPress, children }: FoodRowProps) {
+  const isLargeText = useIsLargeText();
+  const energy = <Quantity value={formatNumber(item.kcal)} unit="kcal" />;
   return (
     <View className="flex-row items-center gap-3">
       <Pressable
@@ -26,8 +29,9 @@ export function FoodRow({ item, onPress, children }: FoodRowProps) {
           <Text variant="caption" color="textMuted">
             {[item.brand, formatAmount(item)].filter(Boolean).join(' · ')}
           </Text>
+          {isLargeText && energy}
         </View>
-        <Quantity value={formatNumber(item.kcal)} unit="kcal" />
+        {!isLargeText && energy}
       </Pressable>
       {children}
     </View>

@@ -7,6 +7,7 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { Quantity } from '@/shared/ui/Quantity';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 import { formatGrams, formatNumber } from '@/shared/utils/formatNumber';
 
 import { getDraftItemErrors, getNutrients, setName, type DraftItem } from '../../domain/draftItem';
@@ -16,7 +17,9 @@ import { AmountControls } from './AmountControls';
 import { NutrientFields } from './NutrientFields';
 
 function ItemSummary({ item, onPress }: { item: DraftItem; onPress: () => void }) {
+  const isLargeText = useIsLargeText();
   const nutrients = getNutrients(item);
+  const energy = <Quantity value={formatNumber(nutrients.kcal ?? 0)} unit="kcal" />;
   const details = MACROS.flatMap(({ key, label }) =>
     nutrients[key] === null ? [] : `${label}\u00A0${formatGrams(nutrients[key])}\u00A0g`,
   ).join(' · ');
@@ -34,8 +37,9 @@ function ItemSummary({ item, onPress }: { item: DraftItem; onPress: () => void }
         <Text variant="caption" color="textMuted">
           {details || 'Calories only'}
         </Text>
+        {isLargeText && energy}
       </View>
-      <Quantity value={formatNumber(nutrients.kcal ?? 0)} unit="kcal" />
+      {!isLargeText && energy}
       <Icon name="chevron-down" color="textMuted" />
     </Pressable>
   );

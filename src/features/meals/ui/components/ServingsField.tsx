@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/shared/ui/Text';
 import { FieldError } from '@/shared/ui/TextField';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 import { Stepper } from './Stepper';
 import { getServingsError, stepServingsText } from '../../domain/servingGroup';
@@ -14,11 +15,12 @@ interface ServingsFieldProps {
 }
 
 export function ServingsField({ title, caption, text, onChange }: ServingsFieldProps) {
+  const isLargeText = useIsLargeText();
   const error = getServingsError(text);
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="grow basis-20">
+        <View className={isLargeText ? 'w-full' : 'grow basis-20'}>
           <Text variant="label" weight="semibold">
             {title}
           </Text>

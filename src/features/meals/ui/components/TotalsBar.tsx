@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/shared/ui/Text';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 interface TotalsBarProps {
   title: string;
@@ -10,11 +11,16 @@ interface TotalsBarProps {
   children: ReactNode;
 }
 
-/** Footer content: a summary of the draft beside the main button. */
+/** Footer content: a summary of the draft beside the main button, or above it in large text. */
 export function TotalsBar({ title, detail, children }: TotalsBarProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}>
+      <View
+        className={
+          isLargeText ? 'flex-row flex-wrap items-baseline justify-between gap-x-3' : 'flex-1'
+        }
+      >
         <Text variant="heading" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
@@ -22,7 +28,7 @@ export function TotalsBar({ title, detail, children }: TotalsBarProps) {
           {detail}
         </Text>
       </View>
-      <View className="min-w-[54%] max-w-[70%]">{children}</View>
+      <View className={isLargeText ? 'w-full' : 'min-w-[54%] max-w-[70%]'}>{children}</View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { HeroCard } from '@/shared/ui/Card';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { ProgressRing } from '@/shared/ui/ProgressRing';
 import { Text } from '@/shared/ui/Text';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 import { formatGrams, formatNumber } from '@/shared/utils/formatNumber';
 
 import { formatEnergyBalance, getEnergyBalance } from '../../domain/energyBalance';
@@ -40,12 +41,13 @@ function MacroRow({ macro, grams, targetGrams, shareOfMacros }: MacroRowProps) {
 
 export function SummaryCard({ totals, targets }: { totals: Totals; targets: Targets }) {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { kcalTarget } = targets;
   const balance = getEnergyBalance(totals.kcal, kcalTarget);
   const macroGrams = totals.proteinG + totals.carbsG + totals.fatG;
   const isNarrow = width < 360;
   return (
-    <HeroCard className={`items-center gap-4 ${fontScale > 1.3 ? 'flex-col' : 'flex-row'}`}>
+    <HeroCard className={`items-center gap-4 ${isLargeText ? 'flex-col' : 'flex-row'}`}>
       <ProgressRing
         label={formatEnergyBalance(balance)}
         fraction={kcalTarget === null ? 0 : totals.kcal / kcalTarget}
