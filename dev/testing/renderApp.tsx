@@ -2,7 +2,6 @@ import { App } from '@/app/App';
 import { updateSettings } from '@/features/preferences/infrastructure/settingsQueries';
 import { openJournalDatabase, type Database } from '@/shared/database/journalDatabase';
 import type { Services } from '@/shared/services/services';
-import { resetRegisteredStores } from '@/shared/utils/storeReset';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestServices } from './createTestServices';
@@ -40,7 +39,6 @@ export async function renderApp({
       });
     await seedJournal?.(database);
   });
-  await resetRegisteredStores();
 
   const services = { ...createTestServices(connection), ...overrides };
   render(<App services={services} />);

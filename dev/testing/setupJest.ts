@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { closeConfirmation } from '@/shared/ui/ConfirmDialog';
 import { hideToast } from '@/shared/ui/Toast';
+import { resetRegisteredStores } from '@/shared/utils/storeReset';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setUpTests as setUpReanimated } from 'react-native-reanimated';
 
@@ -49,6 +50,7 @@ setUpReanimated();
 let consoleMessages: unknown[][] = [];
 
 beforeEach(async () => {
+  resetRegisteredStores();
   await AsyncStorage.clear();
   hideToast();
   closeConfirmation(false);
