@@ -24,7 +24,7 @@ export const COUNTED_TABLE_NAMES = [
   'askMessages',
 ] as const satisfies RecordTableName[];
 
-export type CountedTableName = (typeof COUNTED_TABLE_NAMES)[number];
+type CountedTableName = (typeof COUNTED_TABLE_NAMES)[number];
 export type RecordCounts = Record<CountedTableName | 'photos', number>;
 
 export function hasRecords(counts: RecordCounts): boolean {

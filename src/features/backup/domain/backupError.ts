@@ -1,4 +1,4 @@
-export type BackupErrorCode =
+type BackupErrorCode =
   'notBackup' | 'newerVersion' | 'undecryptable' | 'tooLarge' | 'invalidContent' | 'cancelled';
 
 export class BackupError extends Error {

@@ -5,8 +5,8 @@ export const BYTES_PER_MB = 1_000_000;
 /** The cipher needs the whole file in memory, and several copies of it exist at the peak. */
 export const MAX_FILE_BYTES = 100 * BYTES_PER_MB;
 /** Uncompressed sizes of one zip entry, and of all entries together. */
-export const MAX_ENTRY_BYTES = 64 * BYTES_PER_MB;
-export const MAX_CONTENT_BYTES = 160 * BYTES_PER_MB;
+const MAX_ENTRY_BYTES = 64 * BYTES_PER_MB;
+const MAX_CONTENT_BYTES = 160 * BYTES_PER_MB;
 
 export function assertSize(subject: string, byteCount: number, maxByteCount: number): void {
   if (byteCount > maxByteCount) {
@@ -14,7 +14,7 @@ export function assertSize(subject: string, byteCount: number, maxByteCount: num
   }
 }
 
-export type CountEntryBytes = (entryName: string, byteCount: number) => void;
+type CountEntryBytes = (entryName: string, byteCount: number) => void;
 
 /** Accumulates uncompressed sizes and throws past a limit. Writing and reading share it. */
 export function createContentCounter(): CountEntryBytes {

@@ -27,26 +27,26 @@ export function UnlockBackupBody({ file, onPickFile }: UnlockBackupBodyProps) {
     resolver: zodResolver(restoreFormSchema),
     defaultValues: { passphrase: '' },
   });
-  const open = useOpenBackup(file.backup);
+  const openBackup = useOpenBackup(file.backup);
   const unlockBackup = form.handleSubmit(({ passphrase }) => {
     Keyboard.dismiss();
-    open.mutate(passphrase);
+    openBackup.mutate(passphrase);
   });
 
-  if (open.isPending) {
+  if (openBackup.isPending) {
     return (
       <ProgressBody
         title="Opening your backup"
         steps={OPEN_STEPS}
-        progress={open.progress}
-        onCancel={open.cancel}
+        progress={openBackup.progress}
+        onCancel={openBackup.cancel}
       />
     );
   }
   return (
     <>
       <ScrollBody footer={<Button label="Open backup" onPress={unlockBackup} />}>
-        {open.isError && <ErrorNotice {...getOpenErrorMessage(open.error)} />}
+        {openBackup.isError && <ErrorNotice {...getOpenErrorMessage(openBackup.error)} />}
         <ListCard>
           <ListRow
             icon="file-lock-outline"
@@ -70,7 +70,9 @@ export function UnlockBackupBody({ file, onPickFile }: UnlockBackupBodyProps) {
         </Card>
         <Button label="Choose another file" variant="text" onPress={onPickFile} />
       </ScrollBody>
-      {open.isSuccess && <RestorePreviewSheet {...open.data} onClose={open.reset} />}
+      {openBackup.isSuccess && (
+        <RestorePreviewSheet {...openBackup.data} onClose={openBackup.reset} />
+      )}
     </>
   );
 }

@@ -25,34 +25,37 @@ function CreateBackupBody() {
     defaultValues: { passphrase: '', repeatedPassphrase: '' },
   });
   const [includePhotos, setIncludePhotos] = useState(true);
-  const create = useCreateBackup();
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const createBackup = useCreateBackup();
+  const closeScreen = useDiscardGuard(form.formState.isDirty);
 
   const startBackup = form.handleSubmit(({ passphrase }) => {
     Keyboard.dismiss();
-    create.mutate({ passphrase, includePhotos });
+    createBackup.mutate({ passphrase, includePhotos });
   });
   const finishBackup = () => {
     triggerHaptic();
     showToast('Backup saved');
-    leaveScreen();
+    closeScreen();
   };
 
-  if (create.isSuccess) return <ShareBackupBody backup={create.data} onSaved={finishBackup} />;
-  if (create.isPending) {
+  if (createBackup.isSuccess)
+    return <ShareBackupBody backup={createBackup.data} onSaved={finishBackup} />;
+  if (createBackup.isPending) {
     return (
       <ProgressBody
         title="Creating your backup"
         steps={CREATE_STEPS}
-        progress={create.progress}
-        onCancel={create.cancel}
+        progress={createBackup.progress}
+        onCancel={createBackup.cancel}
       />
     );
   }
   return (
     <ScrollBody footer={<Button label="Encrypt and share" onPress={startBackup} />}>
-      {create.isError && (
-        <ErrorNotice {...getCreateErrorMessage(create.error, create.variables.includePhotos)} />
+      {createBackup.isError && (
+        <ErrorNotice
+          {...getCreateErrorMessage(createBackup.error, createBackup.variables.includePhotos)}
+        />
       )}
       <CreateBackupForm
         form={form}

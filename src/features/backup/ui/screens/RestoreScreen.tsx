@@ -8,15 +8,19 @@ import { getOpenErrorMessage } from '../backupMessages';
 import { UnlockBackupBody } from '../components/UnlockBackupBody';
 
 function RestoreBody() {
-  const pick = usePickBackup();
-  const pickFile = () => pick.mutate();
-  if (pick.data) return <UnlockBackupBody file={pick.data} onPickFile={pickFile} />;
+  const pickBackup = usePickBackup();
+  const pickFile = () => pickBackup.mutate();
+  if (pickBackup.data) return <UnlockBackupBody file={pickBackup.data} onPickFile={pickFile} />;
   return (
     <ScrollBody
-      footer={<Button label="Choose a file" isLoading={pick.isPending} onPress={pickFile} />}
+      footer={<Button label="Choose a file" isLoading={pickBackup.isPending} onPress={pickFile} />}
     >
-      {pick.isError ? (
-        <StateView icon="file-alert-outline" accent="yellow" {...getOpenErrorMessage(pick.error)} />
+      {pickBackup.isError ? (
+        <StateView
+          icon="file-alert-outline"
+          accent="yellow"
+          {...getOpenErrorMessage(pickBackup.error)}
+        />
       ) : (
         <StateView
           icon="backup-restore"
