@@ -9,7 +9,13 @@ import { useToday } from '@/shared/utils/useToday';
 
 import { WeightSheet } from './WeightSheet';
 import { useLatestWeight } from '../../application/useWeights';
-import { formatWeight } from '../../domain/weight';
+import { formatWeight, type WeightEntry } from '../../domain/weight';
+
+/** `entry` is undefined while it is loading and after a failed read. */
+function getCaption(entry: WeightEntry | null | undefined): string {
+  if (entry === undefined) return 'History';
+  return entry ? formatRelativeDate(entry.date) : 'Add an entry';
+}
 
 /** The latest weight on or before `date`. Without one, the tile adds an entry directly. */
 export function WeightTile({ date }: { date: LocalDate }) {
@@ -25,7 +31,7 @@ export function WeightTile({ date }: { date: LocalDate }) {
         icon="scale-bathroom"
         accent="blue"
         value={entry ? formatWeight(entry.kg, weightUnit) : undefined}
-        caption={entry ? formatRelativeDate(entry.date) : 'Add an entry'}
+        caption={getCaption(entry)}
         onPress={() => (entry === null ? setIsSheetOpen(true) : navigation.navigate('Weight'))}
       />
       {isSheetOpen && (

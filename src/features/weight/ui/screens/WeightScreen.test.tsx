@@ -5,14 +5,14 @@ import { shiftDate } from '@/shared/utils/dates';
 import { pickDateTime } from '@dev/testing/deviceEvents';
 import { fillFields, pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
 
-import { saveWeight } from '../../infrastructure/weightQueries';
+import * as weightQueries from '../../infrastructure/weightQueries';
 
 /** `weights` maps dates to kilograms. */
 function renderWithWeights(weights: Record<string, number>) {
   return renderApp({
     async seedJournal(database) {
       for (const [date, kg] of Object.entries(weights))
-        await saveWeight(database, { id: date, date, kg });
+        await weightQueries.saveWeight(database, { id: date, date, kg });
     },
   });
 }
@@ -76,6 +76,14 @@ test('the tile on an earlier day shows the latest weight up to that day', async 
   await pressControl('radio', 'Thursday 7 January');
 
   expect(await screen.findByLabelText('Weight: 67.0 kg, 5 Jan')).toBeOnTheScreen();
+});
+
+test('the tile does not claim an empty history after a failed read', async () => {
+  jest.spyOn(weightQueries, 'readLatestWeight').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await renderWithWeights({ '2027-01-10': 66.5 });
+
+  expect(screen.getByLabelText('Weight: History')).toBeOnTheScreen();
 });
 
 test('edits the value and the date of an entry', async () => {
