@@ -8,6 +8,7 @@ import {
   TYPICAL_TARGETS,
 } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
+import { loadSampleJournal } from '../support/sampleJournal';
 import { expect, test } from '../support/test';
 
 test('onboarding', async ({ page }) => {
@@ -54,4 +55,15 @@ test('today and review', async ({ page }) => {
   await tapButton(page, /^Feast/);
   await tapButton(page, 'Delete meal');
   await captureScreen(page, 'meal-editor-delete');
+});
+
+test('today with a filled journal', async ({ page }) => {
+  await page.clock.setFixedTime('2027-01-10T15:00:00Z');
+  await completeOnboarding(page);
+  await loadSampleJournal(page, 'two months');
+  await expect(getText(page, /^Loaded/)).toBeHidden();
+  await captureScreen(page, 'today-full');
+  await tapButton(page, 'Add food');
+  await expect(getText(page, 'What did you have?')).toBeHidden();
+  await captureScreen(page, 'search-suggestions');
 });

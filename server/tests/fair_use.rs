@@ -27,7 +27,7 @@ fn create_scan(client: &reqwest::Client, process: &ServerProcess, token: &str) -
 }
 
 async fn send_scan(pool: &PgPool, token: &str) -> (u16, Value) {
-    let process = ServerProcess::start(pool, &[]).await;
+    let process = ServerProcess::start_server(pool, &[]).await;
     let request = create_scan(&reqwest::Client::new(), &process, token);
     let response = request.send().await.unwrap();
     (response.status().as_u16(), response.json().await.unwrap())
@@ -38,8 +38,8 @@ async fn admits_exactly_30_of_100_concurrent_scans_across_two_instances(pool: Pg
     import_csv_rows(&pool, BANANA_ROW).await;
     let token = TestServer::new(&pool, &[]).create_subscriber_token().await;
     let processes = [
-        ServerProcess::start(&pool, &[]).await,
-        ServerProcess::start(&pool, &[]).await,
+        ServerProcess::start_server(&pool, &[]).await,
+        ServerProcess::start_server(&pool, &[]).await,
     ];
     let client = reqwest::Client::new();
 
@@ -96,7 +96,7 @@ async fn client_disconnect_releases_the_use(pool: PgPool) {
         "--inference-url",
         &model.uri(),
     ];
-    let process = ServerProcess::start(&pool, &flags).await;
+    let process = ServerProcess::start_server(&pool, &flags).await;
     let server = TestServer::new(&pool, &[]);
     let token = server.create_subscriber_token().await;
     let count_scans =

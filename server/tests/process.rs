@@ -50,7 +50,7 @@ async fn terminate_connections(pool: &PgPool) {
 
 #[sqlx::test]
 async fn completes_a_request_in_flight_on_sigterm(pool: PgPool) {
-    let process = ServerProcess::start(&pool, &[]).await;
+    let process = ServerProcess::start_server(&pool, &[]).await;
     let (transaction, request) = start_blocked_request(&pool, &process).await;
 
     process.send_sigterm().await;
@@ -63,7 +63,7 @@ async fn completes_a_request_in_flight_on_sigterm(pool: PgPool) {
 
 #[sqlx::test]
 async fn reconnects_after_its_database_connections_end(pool: PgPool) {
-    let process = ServerProcess::start(&pool, &[]).await;
+    let process = ServerProcess::start_server(&pool, &[]).await;
 
     terminate_connections(&pool).await;
 
@@ -73,7 +73,7 @@ async fn reconnects_after_its_database_connections_end(pool: PgPool) {
 
 #[sqlx::test]
 async fn request_whose_database_connection_ends_returns_503(pool: PgPool) {
-    let process = ServerProcess::start(&pool, &[]).await;
+    let process = ServerProcess::start_server(&pool, &[]).await;
     let (_transaction, request) = start_blocked_request(&pool, &process).await;
 
     terminate_connections(&pool).await;
@@ -83,7 +83,7 @@ async fn request_whose_database_connection_ends_returns_503(pool: PgPool) {
 
 #[sqlx::test]
 async fn logs_route_templates_and_no_part_of_the_url(pool: PgPool) {
-    let process = ServerProcess::start(&pool, &[]).await;
+    let process = ServerProcess::start_server(&pool, &[]).await;
 
     for path in [
         "/foods/search?q=private",

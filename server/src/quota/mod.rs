@@ -86,18 +86,18 @@ pub async fn run_with_quota<T>(
 ) -> ApiResult<(T, QuotaUsage)> {
     // A separate task cannot be cancelled between the insert and the construction of its guard.
     let reserve_future =
-        Reservation::reserve(pool.clone(), access.subscription_id.clone(), feature);
+        Reservation::reserve_use(pool.clone(), access.subscription_id.clone(), feature);
     let reservation = tokio::spawn(reserve_future)
         .await
         .context("the quota reservation task failed")??;
     match operation.await {
         Ok(output) => {
             let usage = get_usage(pool, &access.subscription_id, feature).await?;
-            reservation.commit().await?;
+            reservation.commit_use().await?;
             Ok((output, usage))
         }
         Err(error) => {
-            reservation.release().await;
+            reservation.release_use().await;
             Err(error)
         }
     }

@@ -18,7 +18,7 @@ pub struct Reservation {
 }
 
 impl Reservation {
-    pub async fn reserve(
+    pub async fn reserve_use(
         pool: PgPool,
         subscription_id: SubscriptionId,
         feature: Feature,
@@ -54,7 +54,7 @@ impl Reservation {
         })
     }
 
-    pub async fn commit(mut self) -> sqlx::Result<()> {
+    pub async fn commit_use(mut self) -> sqlx::Result<()> {
         sqlx::query!(
             "UPDATE quota_uses SET expires_at = used_at + $2 WHERE id = $1",
             self.use_id,
@@ -67,7 +67,7 @@ impl Reservation {
     }
 
     /// Unlike a drop, completes before the response, so an immediate retry finds the use free.
-    pub async fn release(mut self) {
+    pub async fn release_use(mut self) {
         delete_use(self.pool.clone(), self.use_id).await;
         self.is_settled = true;
     }

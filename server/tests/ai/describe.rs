@@ -189,7 +189,7 @@ async fn rejects_a_reply_for_an_unknown_entry(pool: PgPool) {
 #[sqlx::test]
 async fn keeps_catalog_items_when_the_model_fails(pool: PgPool) {
     import_csv_rows(&pool, BANANA_ROW).await;
-    let model = ModelStub::start(ResponseTemplate::new(500)).await;
+    let model = ModelStub::start_server(ResponseTemplate::new(500)).await;
 
     let response = model
         .create_subscriber(&pool, &[])

@@ -13,7 +13,7 @@ const QUESTION: &str = "What is fibre?";
 
 /// Returns the error code and the number of asks used after the model sends `response`.
 async fn ask_failing_model(pool: &PgPool, response: ResponseTemplate) -> Value {
-    let model = ModelStub::start(response).await;
+    let model = ModelStub::start_server(response).await;
     let subscriber = model
         .create_subscriber(pool, &["--inference-timeout-seconds=1"])
         .await;
@@ -148,7 +148,7 @@ async fn does_not_follow_a_redirect(pool: PgPool) {
 #[sqlx::test]
 async fn queues_requests_beyond_the_concurrency_limit(pool: PgPool) {
     let response = create_completion("Late.", "stop").set_delay(Duration::from_secs(600));
-    let model = ModelStub::start(response).await;
+    let model = ModelStub::start_server(response).await;
     let subscriber = model
         .create_subscriber(&pool, &["--inference-concurrency=2"])
         .await;

@@ -26,7 +26,7 @@ pub fn create_model_food(name: &str, grams: f64, kcal: f64) -> Value {
 }
 
 impl ModelStub {
-    pub async fn start(response: ResponseTemplate) -> Self {
+    pub async fn start_server(response: ResponseTemplate) -> Self {
         let server = MockServer::start().await;
         Mock::given(method("POST"))
             .and(path("/v1/chat/completions"))
@@ -37,7 +37,7 @@ impl ModelStub {
     }
 
     pub async fn with_text(content: &str) -> Self {
-        Self::start(create_completion(content, "stop")).await
+        Self::start_server(create_completion(content, "stop")).await
     }
 
     pub async fn with_json(content: Value) -> Self {

@@ -34,7 +34,7 @@ async fn send_private_requests(pool: &PgPool) {
         create_completion(&json!({ "foods": MARKER }).to_string(), "stop"),
         ResponseTemplate::new(400).set_body_string(MARKER),
     ] {
-        let model = ModelStub::start(model_response).await;
+        let model = ModelStub::start_server(model_response).await;
         let subscriber = model.create_subscriber(pool, &[]).await;
         subscriber.send_description(&format!("two {MARKER}")).await;
         subscriber

@@ -18,11 +18,11 @@ struct MockAppStore {
 }
 
 impl MockAppStore {
-    async fn start(pool: &PgPool) -> Self {
+    async fn start_server(pool: &PgPool) -> Self {
         let api = MockServer::start().await;
         let api_key = KeyPair::generate_for(&PKCS_ECDSA_P256_SHA256).unwrap();
         let key_file = write_temporary_file(api_key.serialize_pem());
-        let signer = Signer::generate();
+        let signer = Signer::generate_chain();
         let flags = [
             "--app-store-allow-sandbox",
             "--app-store-key-id=KEY123",
@@ -75,7 +75,7 @@ impl MockAppStore {
 
 #[sqlx::test]
 async fn live_status_decides_access(pool: PgPool) {
-    let store = MockAppStore::start(&pool).await;
+    let store = MockAppStore::start_server(&pool).await;
     for (status, expected) in [(1, true), (2, false), (3, false), (4, true), (5, false)] {
         store.set_status(status, json!({})).await;
 
@@ -87,7 +87,7 @@ async fn live_status_decides_access(pool: PgPool) {
 
 #[sqlx::test]
 async fn renewal_unknown_to_the_device_grants_full_access(pool: PgPool) {
-    let store = MockAppStore::start(&pool).await;
+    let store = MockAppStore::start_server(&pool).await;
     store
         .set_status(1, json!({"purchaseDate": parse_date("2025-04-01")}))
         .await;
@@ -101,7 +101,7 @@ async fn renewal_unknown_to_the_device_grants_full_access(pool: PgPool) {
 
 #[sqlx::test]
 async fn live_grace_period_sets_the_expiry(pool: PgPool) {
-    let store = MockAppStore::start(&pool).await;
+    let store = MockAppStore::start_server(&pool).await;
     let overrides = json!({
         "expiresDate": parse_date("2025-04-01"),
         "gracePeriodExpiresDate": parse_date("2099-01-01"),
@@ -115,7 +115,7 @@ async fn live_grace_period_sets_the_expiry(pool: PgPool) {
 
 #[sqlx::test]
 async fn sandbox_transaction_is_checked_at_the_sandbox_address(pool: PgPool) {
-    let store = MockAppStore::start(&pool).await;
+    let store = MockAppStore::start_server(&pool).await;
     store.set_status(1, json!({"environment": "Sandbox"})).await;
 
     let entitlement = store
@@ -127,11 +127,11 @@ async fn sandbox_transaction_is_checked_at_the_sandbox_address(pool: PgPool) {
 
 #[sqlx::test]
 async fn forged_transaction_causes_no_api_request(pool: PgPool) {
-    let store = MockAppStore::start(&pool).await;
+    let store = MockAppStore::start_server(&pool).await;
 
     store
         .server
-        .send_receipt(&Signer::generate().create_receipt(json!({})))
+        .send_receipt(&Signer::generate_chain().create_receipt(json!({})))
         .await;
 
     assert_eq!(store.api.received_requests().await.unwrap().len(), 0);
@@ -139,7 +139,7 @@ async fn forged_transaction_causes_no_api_request(pool: PgPool) {
 
 #[sqlx::test]
 async fn api_failure_returns_503(pool: PgPool) {
-    let store = MockAppStore::start(&pool).await;
+    let store = MockAppStore::start_server(&pool).await;
     for status in [401, 404, 429, 500] {
         store
             .set_response("Production", ResponseTemplate::new(status))
@@ -156,7 +156,7 @@ async fn api_failure_returns_503(pool: PgPool) {
 
 #[sqlx::test]
 async fn signs_the_api_request_with_the_in_app_purchase_key(pool: PgPool) {
-    let store = MockAppStore::start(&pool).await;
+    let store = MockAppStore::start_server(&pool).await;
     store.set_status(1, json!({})).await;
 
     store.redeem_transaction(json!({})).await;

@@ -10,7 +10,7 @@ use crate::{
 
 /// Redeems each transaction in order as a new install, and returns the last entitlement.
 async fn redeem_transactions(pool: &PgPool, transactions: &[Value]) -> Value {
-    let signer = Signer::generate();
+    let signer = Signer::generate_chain();
     let server = signer.create_server(pool, &[]);
     let mut entitlement = Value::Null;
     for transaction in transactions {
@@ -26,7 +26,7 @@ async fn redeem_expired_transaction(
     renewal_signer: Option<&Signer>,
     renewal_info: Value,
 ) -> Value {
-    let signer = Signer::generate();
+    let signer = Signer::generate_chain();
     let mut receipt = signer.create_receipt(json!({"expiresDate": parse_date("2025-04-01")}));
     receipt["renewalInfo"] = json!(
         renewal_signer
@@ -49,7 +49,7 @@ async fn valid_transaction_grants_full_access_until_its_expiry(pool: PgPool) {
 
 #[sqlx::test]
 async fn unconfigured_store_grants_nothing(pool: PgPool) {
-    let receipt = Signer::generate().create_receipt(json!({}));
+    let receipt = Signer::generate_chain().create_receipt(json!({}));
 
     let entitlement = TestServer::new(&pool, &[]).redeem_receipt(&receipt).await;
 
@@ -58,8 +58,8 @@ async fn unconfigured_store_grants_nothing(pool: PgPool) {
 
 #[sqlx::test]
 async fn chain_to_another_root_grants_nothing(pool: PgPool) {
-    let server = Signer::generate().create_server(&pool, &[]);
-    let receipt = Signer::generate().create_receipt(json!({}));
+    let server = Signer::generate_chain().create_server(&pool, &[]);
+    let receipt = Signer::generate_chain().create_receipt(json!({}));
 
     assert_eq!(server.redeem_receipt(&receipt).await["fullAccess"], false);
 }
@@ -78,7 +78,7 @@ async fn leaf_without_the_receipt_signer_oid_grants_nothing(pool: PgPool) {
 
 #[sqlx::test]
 async fn payload_with_the_signature_of_another_payload_grants_nothing(pool: PgPool) {
-    let signer = Signer::generate();
+    let signer = Signer::generate_chain();
     let server = signer.create_server(&pool, &[]);
     let expired = signer.sign_transaction(json!({"expiresDate": parse_date("2025-04-01")}));
     let active = signer.sign_transaction(json!({}));
@@ -91,7 +91,7 @@ async fn payload_with_the_signature_of_another_payload_grants_nothing(pool: PgPo
 
 #[sqlx::test]
 async fn unsigned_or_malformed_token_grants_nothing(pool: PgPool) {
-    let signer = Signer::generate();
+    let signer = Signer::generate_chain();
     let server = signer.create_server(&pool, &[]);
     let transaction = signer.sign_transaction(json!({}));
     let payload = transaction.split('.').nth(1).unwrap();
@@ -124,7 +124,7 @@ async fn transaction_for_another_app_product_or_environment_grants_nothing(pool:
 
 #[sqlx::test]
 async fn sandbox_transaction_grants_full_access_when_enabled(pool: PgPool) {
-    let signer = Signer::generate();
+    let signer = Signer::generate_chain();
     let server = signer.create_server(&pool, &["--app-store-allow-sandbox"]);
     let receipt = signer.create_receipt(json!({"environment": "Sandbox"}));
 
@@ -218,7 +218,7 @@ async fn forged_grace_period_grants_nothing(pool: PgPool) {
     let renewal_info = json!({"gracePeriodExpiresDate": parse_date("2099-01-01")});
 
     let entitlement =
-        redeem_expired_transaction(&pool, Some(&Signer::generate()), renewal_info).await;
+        redeem_expired_transaction(&pool, Some(&Signer::generate_chain()), renewal_info).await;
 
     assert_eq!(entitlement["fullAccess"], false);
 }

@@ -40,7 +40,7 @@ fn create_authority_params(common_name: &str, oid: Option<&[u64]>) -> Certificat
 }
 
 impl Signer {
-    pub fn generate() -> Self {
+    pub fn generate_chain() -> Self {
         Self::generate_with_leaf_oid(Some(RECEIPT_SIGNER_OID))
     }
 

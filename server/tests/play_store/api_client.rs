@@ -14,7 +14,7 @@ use crate::{
 
 #[sqlx::test]
 async fn failure_of_any_store_request_returns_503(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
     store
         .add_purchase("a", &create_unacknowledged_purchase("ACTIVE"))
         .await;
@@ -36,7 +36,7 @@ async fn failure_of_any_store_request_returns_503(pool: PgPool) {
 
 #[sqlx::test]
 async fn outage_revokes_nobody(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
     store.add_purchase("a", &create_purchase("ACTIVE")).await;
     let body = json!({"installId": uuid::Uuid::new_v4(), "receipt": create_receipt("a")});
     let first_response = store.server.send_json("/installs/token", None, &body).await;
@@ -53,7 +53,7 @@ async fn outage_revokes_nobody(pool: PgPool) {
 
 #[sqlx::test]
 async fn logs_an_outage_without_the_purchase_token(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
     store.fail_once("/subscriptionsv2/", 500).await;
     let process = store.start_process(&pool).await;
     let body = json!({"installId": uuid::Uuid::new_v4(), "receipt": create_receipt("private")});

@@ -36,7 +36,7 @@ fn create_flags<'a>(key_file: &'a NamedTempFile, api_url: &'a str) -> [&'a str; 
 }
 
 impl MockPlayStore {
-    pub async fn start(pool: &PgPool) -> Self {
+    pub async fn start_server(pool: &PgPool) -> Self {
         let api = MockServer::start().await;
         let key = json!({
             "client_email": "server@example.com",
@@ -55,7 +55,7 @@ impl MockPlayStore {
     }
 
     pub async fn start_process(&self, pool: &PgPool) -> ServerProcess {
-        ServerProcess::start(pool, &create_flags(&self.key_file, &self.api.uri())).await
+        ServerProcess::start_server(pool, &create_flags(&self.key_file, &self.api.uri())).await
     }
 
     /// Afterwards OAuth and acknowledgements succeed, and every purchase token is unknown.
@@ -143,7 +143,7 @@ pub fn create_linked_purchase(state: &str, linked_token: &str) -> Value {
 
 /// Returns the store and the bearer token of an install that redeemed the purchase token "a".
 pub async fn start_with_subscriber(pool: &PgPool) -> (MockPlayStore, String) {
-    let store = MockPlayStore::start(pool).await;
+    let store = MockPlayStore::start_server(pool).await;
     store.add_purchase("a", &create_purchase("ACTIVE")).await;
     let response = store.server.send_receipt(&create_receipt("a")).await;
     (store, response.get_token().to_owned())

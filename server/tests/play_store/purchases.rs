@@ -12,7 +12,7 @@ use crate::{
 
 #[sqlx::test]
 async fn active_purchase_grants_full_access(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
 
     let entitlement = store
         .redeem_purchase("abc.AO-J1O_x", &create_purchase("ACTIVE"))
@@ -32,7 +32,7 @@ async fn active_purchase_grants_full_access(pool: PgPool) {
 
 #[sqlx::test]
 async fn subscription_state_decides_access(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
     for (state, expected) in [
         ("ACTIVE", true),
         ("IN_GRACE_PERIOD", true),
@@ -52,7 +52,7 @@ async fn subscription_state_decides_access(pool: PgPool) {
 
 #[sqlx::test]
 async fn cancelled_purchase_grants_nothing_after_its_expiry(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
     let mut purchase = create_purchase("CANCELED");
     purchase["lineItems"][0]["expiryTime"] = json!("2020-01-01T00:00:00.123Z");
 
@@ -63,7 +63,7 @@ async fn cancelled_purchase_grants_nothing_after_its_expiry(pool: PgPool) {
 
 #[sqlx::test]
 async fn omitted_auto_renew_flag_means_no_renewal(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
     let mut purchase = create_purchase("CANCELED");
     purchase["lineItems"][0]["autoRenewingPlan"] = json!({});
 
@@ -74,7 +74,7 @@ async fn omitted_auto_renew_flag_means_no_renewal(pool: PgPool) {
 
 #[sqlx::test]
 async fn another_product_grants_nothing(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
     let mut purchase = create_purchase("ACTIVE");
     purchase["lineItems"][0]["productId"] = json!("another_product");
 
@@ -145,7 +145,7 @@ async fn new_install_with_the_same_receipt_shares_the_quota(pool: PgPool) {
 
 #[sqlx::test]
 async fn acknowledges_a_new_purchase(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
 
     store
         .redeem_purchase("a", &create_unacknowledged_purchase("ACTIVE"))
@@ -164,7 +164,7 @@ async fn does_not_acknowledge_twice(pool: PgPool) {
 
 #[sqlx::test]
 async fn does_not_acknowledge_an_unpaid_purchase(pool: PgPool) {
-    let store = MockPlayStore::start(&pool).await;
+    let store = MockPlayStore::start_server(&pool).await;
 
     store
         .redeem_purchase("a", &create_unacknowledged_purchase("PENDING"))

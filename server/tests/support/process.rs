@@ -24,7 +24,7 @@ pub struct ServerProcess {
 
 impl ServerProcess {
     /// Returns once the process listens. It accepts the tokens that a `TestServer` issues.
-    pub async fn start(pool: &PgPool, flags: &[&str]) -> Self {
+    pub async fn start_server(pool: &PgPool, flags: &[&str]) -> Self {
         let mut database_url = Url::parse(&std::env::var("DATABASE_URL").unwrap()).unwrap();
         database_url.set_path(pool.connect_options().get_database().unwrap());
         let mut child = Command::new(env!("CARGO_BIN_EXE_platenote-server"))

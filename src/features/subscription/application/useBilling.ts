@@ -25,14 +25,14 @@ export function useBillingAction() {
   const { billing } = useServices();
   const { accessStore, refreshEntitlement } = useApiSession();
 
-  async function purchase(): Promise<BillingOutcome> {
+  async function purchasePlan(): Promise<BillingOutcome> {
     const result = await billing.purchase();
     // The store may have charged the user, so a failed verification is not a failed purchase.
     if (result !== 'cancelled') await refreshEntitlement().catch(() => undefined);
     return result;
   }
 
-  async function restore(): Promise<BillingOutcome> {
+  async function restorePurchases(): Promise<BillingOutcome> {
     if ((await billing.restore()) === 'cancelled') return 'cancelled';
     await refreshEntitlement();
     return accessStore.getState().entitlement?.fullAccess ? 'restored' : 'notFound';
@@ -40,7 +40,7 @@ export function useBillingAction() {
 
   return useMutation({
     mutationFn: (action: 'purchase' | 'restore') =>
-      action === 'purchase' ? purchase() : restore(),
+      action === 'purchase' ? purchasePlan() : restorePurchases(),
     meta: { errorToast: false },
   });
 }
