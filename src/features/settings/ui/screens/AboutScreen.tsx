@@ -16,7 +16,7 @@ const DATA_SHARING_SUMMARY = `Your journal stays on this phone, with no account 
 
 **With Full Access,** a random install ID and your store receipt confirm your subscription.
 
-**With AI features on,** the photos, descriptions and questions that you submit are sent to be answered, with today’s totals only if you attach them. Our server does not keep them. An answer that you report is emailed to us.
+**With AI features on,** the photos, descriptions and questions that you submit are sent to be answered, with today’s totals and targets only if you attach them. Our server does not keep them. An answer that you report is emailed to us.
 
 **Backups and CSV exports** go only where you send them.
 
