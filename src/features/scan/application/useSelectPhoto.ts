@@ -9,42 +9,41 @@ import { resizePhoto } from '@/shared/utils/resizePhoto';
 import { updateScanInput } from './scanInputStore';
 import { UPLOAD_PHOTO_SIZES, type PhotoScanKind } from '../domain/scanInput';
 
-/** Resolves to the URI of the original, or to undefined when the user cancels. */
-type PhotoSource = () => Promise<string | undefined>;
+/** A camera that has just started, or restarted after a resume, rejects a capture for a moment. */
+const CAPTURE_RETRY = { retry: 8, retryDelay: 250 };
 
 /** Makes a resized copy of a camera or library photo the input of `kind`. */
 export function useSelectPhoto(kind: PhotoScanKind) {
-  const { mutate, isPending } = useMutation({
-    async mutationFn(getOriginalUri: PhotoSource) {
-      const originalUri = await getOriginalUri();
-      return originalUri ? resizePhoto(originalUri, UPLOAD_PHOTO_SIZES[kind]) : null;
+  const resizeOriginal = (uri: string | undefined) =>
+    uri ? resizePhoto(uri, UPLOAD_PHOTO_SIZES[kind]) : null;
+  const createCallbacks = (errorMessage: string) => ({
+    onSuccess(photoUri: string | null) {
+      if (photoUri) updateScanInput(kind, { photoUri });
     },
+    onError: () => showToast(errorMessage),
+  });
+
+  const capture = useMutation({
+    mutationFn: async (camera: CameraView | null) =>
+      resizeOriginal((await camera?.takePictureAsync())?.uri),
+    meta: { errorToast: false },
+    ...CAPTURE_RETRY,
+  });
+  // The system picker needs no permission.
+  const pick = useMutation({
+    mutationFn: async () =>
+      resizeOriginal((await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0]?.uri),
     meta: { errorToast: false },
   });
 
-  const selectPhoto = (source: PhotoSource, errorMessage: string) =>
-    mutate(source, {
-      onSuccess(photoUri) {
-        if (photoUri) updateScanInput(kind, { photoUri });
-      },
-      onError: () => showToast(errorMessage),
-    });
-
   return {
-    isPending,
+    isPending: capture.isPending || pick.isPending,
     takePhoto(camera: CameraView | null) {
       triggerHaptic();
-      selectPhoto(
-        async () => (await camera?.takePictureAsync())?.uri,
-        'Couldn’t take the photo. Please try again.',
-      );
+      capture.mutate(camera, createCallbacks('Couldn’t take the photo. Please try again.'));
     },
-    /** The system picker needs no permission. */
     pickPhoto() {
-      selectPhoto(
-        async () => (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0]?.uri,
-        'Couldn’t open that photo. Try another.',
-      );
+      pick.mutate(undefined, createCallbacks('Couldn’t open that photo. Try another.'));
     },
   };
 }

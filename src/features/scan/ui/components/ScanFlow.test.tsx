@@ -4,7 +4,7 @@ import { PermissionStatus } from 'expo';
 import { readMealsOnDate } from '@/features/meals/infrastructure/mealQueries';
 import type { ApiSchemas } from '@/shared/api/apiClient';
 import { createTestScanItem } from '@dev/testing/createTestScanItem';
-import { setCameraPermission } from '@dev/testing/fakeCamera';
+import { CameraView, setCameraPermission } from '@dev/testing/fakeCamera';
 import { createMemoryPhotoStorage } from '@dev/testing/memoryPhotoStorage';
 import { advanceTime, fillFields, pressButton, pressControl } from '@dev/testing/renderApp';
 import { renderSubscriberApp } from '@dev/testing/renderSubscriberApp';
@@ -217,6 +217,18 @@ describe('failures', () => {
 });
 
 describe('Photo', () => {
+  test('takes the photo once a starting camera is ready', async () => {
+    await renderTab('Photo');
+    jest
+      .spyOn(CameraView.prototype, 'takePictureAsync')
+      .mockRejectedValueOnce(new Error('camera is not ready'));
+
+    await pressButton('Take photo');
+    await advanceTime(500);
+
+    expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
+  });
+
   test('uploads the resized photo with the note', async () => {
     const { requests } = await renderTab('Photo');
     await pressButton('Take photo');
